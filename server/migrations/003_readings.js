@@ -38,6 +38,7 @@ export async function up(knex) {
     table.boolean('is_proxy').notNullable();
     table.boolean('is_fever').notNullable();
     addTemperature(table, 'fever_threshold_c').notNullable();
+    table.boolean('is_edited').notNullable().defaultTo(false);
     table.boolean('deleted').notNullable().defaultTo(false);
     addInstant(table, 'created_at').notNullable();
     addInstant(table, 'updated_at').notNullable();
