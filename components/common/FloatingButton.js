@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { radius } from '../../theme/tokens';
+import useAppTheme from '../../theme/useAppTheme';
+import Button from './Button';
+
+const FloatingButton = (buttonProps) => {
+  const { shadows } = useAppTheme();
+
+  return <Button {...buttonProps} style={[styles.button, { boxShadow: shadows.floating }]} />;
+};
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.hero },
+});
+
+export default FloatingButton;

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import RowFrame from './RowFrame';
+import SectionLabel from './SectionLabel';
+
+/** Renders one entry produced by `flattenSections`. */
+const QueryListEntry = ({ entry, renderItem, isFramed }) => {
+  const { type, section, item, isFirst, isLast } = entry;
+
+  if (type === 'header') {
+    return (
+      <View
+        style={[
+          section.title || section.header ? styles.header : null,
+          !isFirst && styles.laterHeader,
+        ]}
+      >
+        {section.header ?? (section.title && <SectionLabel>{section.title}</SectionLabel>)}
+      </View>
+    );
+  }
+
+  return isFramed ? (
+    <RowFrame isFirst={isFirst} isLast={isLast}>
+      {renderItem({ item })}
+    </RowFrame>
+  ) : (
+    <View style={!isLast && styles.unframedItem}>{renderItem({ item })}</View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  laterHeader: { paddingTop: spacing.md },
+  unframedItem: { paddingBottom: spacing.sm },
+});
+
+export default QueryListEntry;

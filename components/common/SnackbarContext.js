@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const SnackbarContext = createContext(null);
+
+export default SnackbarContext;

@@ -1,0 +1,22 @@
+import { useController } from 'react-hook-form';
+
+import RowGroup from '../common/RowGroup';
+import SwitchRow from '../common/SwitchRow';
+
+const SwitchField = ({ control, name, label, description, style, ...rowProps }) => {
+  const { field } = useController({ control, name });
+
+  return (
+    <RowGroup style={style}>
+      <SwitchRow
+        {...rowProps}
+        title={label}
+        subtitle={description}
+        value={field.value}
+        onValueChange={field.onChange}
+      />
+    </RowGroup>
+  );
+};
+
+export default SwitchField;
