@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { spacing } from '../../theme/tokens';
+import ModalHost from './ModalHost';
 import Snackbar from './Snackbar';
 import SnackbarContext from './SnackbarContext';
 
@@ -34,12 +34,12 @@ const SnackbarProvider = ({ children }) => {
     snackbar.onAction();
   };
 
-  // The inner portal host gives sheets and dialogs this context and draws them below the snackbar.
+  // The modal host gives sheets and dialogs this context and draws them below the snackbar.
   return (
     <SnackbarContext value={contextValue}>
-      <Portal.Host>{children}</Portal.Host>
-      {snackbar && (
-        <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <ModalHost>{children}</ModalHost>
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        {snackbar && (
           <Snackbar
             message={snackbar.message}
             actionLabel={snackbar.actionLabel}
@@ -49,8 +49,8 @@ const SnackbarProvider = ({ children }) => {
               { marginBottom: bottomOffset + spacing.md },
             ]}
           />
-        </KeyboardAvoidingView>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </SnackbarContext>
   );
 };

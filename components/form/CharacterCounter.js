@@ -1,12 +1,12 @@
+import { countCharacters, formatNumber } from '../../utils/text';
 import AppText from '../common/AppText';
-import countCharacters from './countCharacters';
 
 const CharacterCounter = ({ text, maxLength }) => {
   const characterCount = countCharacters(text);
 
   return (
     <AppText variant="small" tone={characterCount > maxLength ? 'danger' : 'secondary'} isTabular>
-      {`${characterCount}/${maxLength}`}
+      {`${formatNumber(characterCount)}/${formatNumber(maxLength)}`}
     </AppText>
   );
 };

@@ -106,8 +106,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     padding: spacing.lg,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 120, maxHeight: 240, paddingTop: spacing.lg, textAlignVertical: 'top' },
   revealButton: { marginLeft: -spacing.md, marginRight: 6 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../theme/tokens';
 import useAppTheme from '../../theme/useAppTheme';
+import { formatNumber } from '../../utils/text';
 import AppText from '../common/AppText';
 import getSelectionProps from '../common/getSelectionProps';
 import Icon from '../common/Icon';
@@ -10,7 +11,7 @@ import Tappable from '../common/Tappable';
 const StatTile = ({ count, label, icon, tone, isSelected, onPress, role = 'button', style }) => {
   const { tones } = useAppTheme();
   const { text, tint } = tones[tone];
-  const countText = count?.toLocaleString('en-GB');
+  const countText = Number.isFinite(count) ? formatNumber(count) : null;
   const Container = onPress ? Tappable : View;
 
   return (
