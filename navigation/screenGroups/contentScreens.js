@@ -1,0 +1,5 @@
+import ItinerariesScreen from '../../screens/ItinerariesScreen';
+
+export const contentScreens = { Itineraries: ItinerariesScreen };
+
+export const announcementAdminScreens = {};

@@ -1,0 +1,3 @@
+import PeopleScreen from '../../screens/PeopleScreen';
+
+export const peopleScreens = { People: PeopleScreen };
