@@ -90,7 +90,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ email, password ]
+              required: [email, password]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
                 password: { $ref: '#/components/schemas/Password' }
@@ -113,7 +113,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ refreshToken ]
+              required: [refreshToken]
               properties:
                 refreshToken: { $ref: '#/components/schemas/Token' }
       responses:
@@ -135,7 +135,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ refreshToken ]
+              required: [refreshToken]
               properties:
                 refreshToken: { $ref: '#/components/schemas/Token' }
       responses:
@@ -153,7 +153,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ email ]
+              required: [email]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
       responses:
@@ -171,7 +171,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ token ]
+              required: [token]
               properties:
                 token: { $ref: '#/components/schemas/Token' }
       responses:
@@ -181,7 +181,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ email ]
+                required: [email]
                 properties:
                   email: { type: string }
         default: { $ref: '#/components/responses/Error' }
@@ -197,7 +197,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ token, password ]
+              required: [token, password]
               properties:
                 token: { $ref: '#/components/schemas/Token' }
                 password: { $ref: '#/components/schemas/NewPassword' }
@@ -293,7 +293,8 @@ paths:
     post:
       operationId: createInvitation
       summary: Invite a person
-      description: Chief administrators only. Inviting the same email or personId again sends a fresh link
+      description:
+        Chief administrators only. Inviting the same email or personId again sends a fresh link
         and voids the previous one.
       requestBody:
         required: true
@@ -302,7 +303,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ name, email, role ]
+              required: [name, email, role]
               properties:
                 name: { $ref: '#/components/schemas/Name' }
                 email: { $ref: '#/components/schemas/Email' }
@@ -329,7 +330,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ invitedCount, skippedCount ]
+                required: [invitedCount, skippedCount]
                 properties:
                   invitedCount: { type: integer }
                   skippedCount:
@@ -348,7 +349,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ token ]
+              required: [token]
               properties:
                 token: { $ref: '#/components/schemas/Token' }
       responses:
@@ -358,7 +359,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ orgName, groupName, role, name, email ]
+                required: [orgName, groupName, role, name, email]
                 properties:
                   orgName: { type: string }
                   groupName: { type: string, nullable: true }
@@ -378,7 +379,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ token, name, password ]
+              required: [token, name, password]
               properties:
                 token: { $ref: '#/components/schemas/Token' }
                 name: { $ref: '#/components/schemas/Name' }
@@ -447,7 +448,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ password ]
+              required: [password]
               properties:
                 password: { $ref: '#/components/schemas/Password' }
       responses:
@@ -464,7 +465,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ absence, remindedAt ]
+                required: [absence, remindedAt]
                 properties:
                   absence: { $ref: '#/components/schemas/CurrentAbsence' }
                   remindedAt: { $ref: '#/components/schemas/NullableInstant' }
@@ -481,7 +482,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ currentPassword, newPassword ]
+              required: [currentPassword, newPassword]
               properties:
                 currentPassword: { $ref: '#/components/schemas/Password' }
                 newPassword: { $ref: '#/components/schemas/NewPassword' }
@@ -527,7 +528,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ name ]
+              required: [name]
               properties:
                 name: { $ref: '#/components/schemas/Name' }
       responses:
@@ -548,7 +549,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -628,7 +629,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ remindedCount, noEmailCount, recentlyRemindedCount ]
+                required: [remindedCount, noEmailCount, recentlyRemindedCount]
                 properties:
                   remindedCount: { type: integer }
                   noEmailCount: { type: integer }
@@ -657,7 +658,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -675,7 +676,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ name ]
+              required: [name]
               properties:
                 name: { $ref: '#/components/schemas/Name' }
                 groupId: { $ref: '#/components/schemas/NullableId' }
@@ -700,7 +701,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ totalCount, invitableCount ]
+                required: [totalCount, invitableCount]
                 properties:
                   totalCount: { type: integer }
                   invitableCount:
@@ -756,7 +757,7 @@ paths:
                 allOf:
                   - { $ref: '#/components/schemas/Person' }
                   - type: object
-                    required: [ absence ]
+                    required: [absence]
                     properties:
                       absence: { $ref: '#/components/schemas/CurrentAbsence' }
         default: { $ref: '#/components/responses/Error' }
@@ -779,7 +780,7 @@ paths:
                 groupId: { $ref: '#/components/schemas/NullableId' }
                 status:
                   type: string
-                  enum: [ active, deactivated ]
+                  enum: [active, deactivated]
                 referenceNumber: { $ref: '#/components/schemas/ReferenceNumber' }
                 email:
                   type: string
@@ -798,7 +799,8 @@ paths:
     put:
       operationId: setAbsence
       summary: Mark a person absent
-      description: Administrators only, within their scope. startDate is today, or earlier when the write
+      description:
+        Administrators only, within their scope. startDate is today, or earlier when the write
         was queued offline. Replaces any absence from startDate onwards. At most 90 days, both ends
         included.
       parameters:
@@ -848,7 +850,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -858,7 +860,8 @@ paths:
     post:
       operationId: saveReading
       summary: Store a reading
-      description: A repeated id is an edit. A repeat that changes no value succeeds even after the edit
+      description:
+        A repeated id is an edit. A repeat that changes no value succeeds even after the edit
         window, and stores no revision.
       requestBody:
         required: true
@@ -881,7 +884,8 @@ paths:
     get:
       operationId: getDailyTotals
       summary: Count readings and people with a fever per day
-      description: Newest day first; days without a match are omitted. The range defaults to the last 31
+      description:
+        Newest day first; days without a match are omitted. The range defaults to the last 31
         days and spans at most 366.
       parameters:
         - { $ref: '#/components/parameters/date' }
@@ -900,13 +904,13 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items ]
+                required: [items]
                 properties:
                   items:
                     type: array
                     items:
                       type: object
-                      required: [ localDate, readingCount, feverPersonCount ]
+                      required: [localDate, readingCount, feverPersonCount]
                       properties:
                         localDate: { $ref: '#/components/schemas/LocalDate' }
                         readingCount: { type: integer }
@@ -938,7 +942,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ updatedAt ]
+              required: [updatedAt]
               properties:
                 valueC: { $ref: '#/components/schemas/Temperature' }
                 method: { $ref: '#/components/schemas/Method' }
@@ -982,7 +986,8 @@ paths:
     get:
       operationId: getOrganisationRoster
       summary: List the organisation's people with their status on a day
-      description: Chief administrators only. Ordered by name. A past date covers current people who had
+      description:
+        Chief administrators only. Ordered by name. A past date covers current people who had
         joined by that day.
       parameters:
         - { $ref: '#/components/parameters/date' }
@@ -1008,7 +1013,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -1045,7 +1050,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -1086,7 +1091,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ updatedAt ]
+              required: [updatedAt]
               properties:
                 place:
                   type: string
@@ -1117,7 +1122,8 @@ paths:
     get:
       operationId: listAnnouncements
       summary: List announcements
-      description: 'Published ones by default: pinned first, then newest. Drafts, for chief administrators
+      description:
+        'Published ones by default: pinned first, then newest. Drafts, for chief administrators
         only, come latest updatedAt first.'
       parameters:
         - name: status
@@ -1132,7 +1138,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -1187,7 +1193,7 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ updatedAt ]
+              required: [updatedAt]
               properties:
                 title:
                   type: string
@@ -1241,7 +1247,7 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [ items, nextCursor ]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
@@ -1259,14 +1265,14 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [ from, to, format ]
+              required: [from, to, format]
               properties:
                 from: { $ref: '#/components/schemas/LocalDate' }
                 to: { $ref: '#/components/schemas/LocalDate' }
                 groupId: { $ref: '#/components/schemas/NullableId' }
                 format:
                   type: string
-                  enum: [ csv ]
+                  enum: [csv]
       responses:
         '202':
           description: Accepted
@@ -1396,13 +1402,13 @@ components:
       description: An IANA timezone name.
     Role:
       type: string
-      enum: [ member, groupAdmin, chiefAdmin ]
+      enum: [member, groupAdmin, chiefAdmin]
     PersonStatus:
       type: string
-      enum: [ invited, active, deactivated ]
+      enum: [invited, active, deactivated]
     OrganisationType:
       type: string
-      enum: [ company, school, other ]
+      enum: [company, school, other]
     Weekdays:
       type: array
       items: { type: integer, minimum: 0, maximum: 6 }
@@ -1421,7 +1427,7 @@ components:
       description: Degrees Celsius in steps of 0.1.
     Method:
       type: string
-      enum: [ forehead, ear, oral, armpit ]
+      enum: [forehead, ear, oral, armpit]
     Symptoms:
       type: array
       items:
@@ -1439,19 +1445,19 @@ components:
             nauseaOrVomiting,
             diarrhoea,
             lossOfTasteOrSmell,
-            rash
+            rash,
           ]
       uniqueItems: true
     Note: { type: string, maxLength: 200 }
     MeasurementStatus:
       type: string
-      enum: [ measured, unmeasured, absent, notRequired ]
+      enum: [measured, unmeasured, absent, notRequired]
     AnnouncementStatus:
       type: string
-      enum: [ draft, published ]
+      enum: [draft, published]
     Error:
       type: object
-      required: [ code, message ]
+      required: [code, message]
       properties:
         code:
           type: string
@@ -1484,21 +1490,23 @@ components:
               import_unreadable,
               import_header_not_found,
               import_too_many_rows,
+              import_quote_unclosed,
+              import_several_sheets,
               internal_error,
-              service_unavailable
+              service_unavailable,
             ]
         message: { type: string }
         field: { type: string }
     TokenPair:
       type: object
-      required: [ accessToken, refreshToken ]
+      required: [accessToken, refreshToken]
       properties:
         accessToken: { type: string }
         refreshToken: { type: string }
     RegistrationInput:
       type: object
       additionalProperties: false
-      required: [ orgName, orgType, applicantName, email, password, timezone ]
+      required: [orgName, orgType, applicantName, email, password, timezone]
       properties:
         orgName: { $ref: '#/components/schemas/Name' }
         orgType: { $ref: '#/components/schemas/OrganisationType' }
@@ -1509,7 +1517,7 @@ components:
         isPersonal: { type: boolean }
     Organisation:
       type: object
-      required: [ id, name, type, feverThresholdC, timezone, isPersonal, createdAt ]
+      required: [id, name, type, feverThresholdC, timezone, isPersonal, createdAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
@@ -1536,7 +1544,7 @@ components:
           hasSignIn,
           reminderTime,
           feverAlertsEnabled,
-          invitation
+          invitation,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1557,14 +1565,14 @@ components:
         invitation:
           type: object
           description: The latest invitation that is neither accepted nor revoked. It may have expired.
-          required: [ id, expiresAt ]
+          required: [id, expiresAt]
           properties:
             id: { $ref: '#/components/schemas/Id' }
             expiresAt: { $ref: '#/components/schemas/Instant' }
           nullable: true
     GroupSchedule:
       type: object
-      required: [ id, name, dailyDeadline, measurementWeekdays ]
+      required: [id, name, dailyDeadline, measurementWeekdays]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
@@ -1572,7 +1580,7 @@ components:
         measurementWeekdays: { $ref: '#/components/schemas/Weekdays' }
     Group:
       type: object
-      required: [ id, name, dailyDeadline, measurementWeekdays, orgId, adminIds, admins, personCount ]
+      required: [id, name, dailyDeadline, measurementWeekdays, orgId, adminIds, admins, personCount]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
@@ -1586,7 +1594,7 @@ components:
           type: array
           items:
             type: object
-            required: [ id, name ]
+            required: [id, name]
             properties:
               id: { $ref: '#/components/schemas/Id' }
               name: { type: string }
@@ -1596,7 +1604,7 @@ components:
     GroupInput:
       type: object
       additionalProperties: false
-      required: [ name, dailyDeadline ]
+      required: [name, dailyDeadline]
       properties:
         name:
           type: string
@@ -1613,13 +1621,13 @@ components:
           description: A member listed here is promoted to groupAdmin.
     Me:
       type: object
-      required: [ person, organisation, group, administeredGroups ]
+      required: [person, organisation, group, administeredGroups]
       properties:
         person: { $ref: '#/components/schemas/Person' }
         organisation: { $ref: '#/components/schemas/Organisation' }
         group:
           type: object
-          required: [ id, name, dailyDeadline, measurementWeekdays ]
+          required: [id, name, dailyDeadline, measurementWeekdays]
           properties:
             id: { $ref: '#/components/schemas/Id' }
             name: { type: string }
@@ -1631,7 +1639,7 @@ components:
           items: { $ref: '#/components/schemas/GroupSchedule' }
     Invitation:
       type: object
-      required: [ id, orgId, personId, email, role, groupId, status, expiresAt ]
+      required: [id, orgId, personId, email, role, groupId, status, expiresAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -1641,33 +1649,33 @@ components:
         groupId: { $ref: '#/components/schemas/NullableId' }
         status:
           type: string
-          enum: [ sent, accepted, revoked, expired ]
+          enum: [sent, accepted, revoked, expired]
         expiresAt: { $ref: '#/components/schemas/Instant' }
     Absence:
       type: object
       additionalProperties: false
-      required: [ startDate, endDate, reason ]
+      required: [startDate, endDate, reason]
       properties:
         startDate: { $ref: '#/components/schemas/LocalDate' }
         endDate: { $ref: '#/components/schemas/LocalDate' }
         reason:
           type: string
-          enum: [ sick, other ]
+          enum: [sick, other]
     CurrentAbsence:
       type: object
       description: The absence that covers the requested day, or today.
-      required: [ startDate, endDate, reason ]
+      required: [startDate, endDate, reason]
       properties:
         startDate: { $ref: '#/components/schemas/LocalDate' }
         endDate: { $ref: '#/components/schemas/LocalDate' }
         reason:
           type: string
-          enum: [ sick, other ]
+          enum: [sick, other]
       nullable: true
     ReadingInput:
       type: object
       additionalProperties: false
-      required: [ id, valueC, method, measuredAt, updatedAt ]
+      required: [id, valueC, method, measuredAt, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         valueC: { $ref: '#/components/schemas/Temperature' }
@@ -1706,7 +1714,7 @@ components:
           createdAt,
           updatedAt,
           deleted,
-          isEdited
+          isEdited,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1742,17 +1750,17 @@ components:
           description: Only from getReading, for administrators. Newest first.
     ReadingRevision:
       type: object
-      required: [ action, changedById, changedByName, changedAt, previous ]
+      required: [action, changedById, changedByName, changedAt, previous]
       properties:
         action:
           type: string
-          enum: [ edit, delete ]
+          enum: [edit, delete]
         changedById: { $ref: '#/components/schemas/Id' }
         changedByName: { type: string }
         changedAt: { $ref: '#/components/schemas/Instant' }
         previous:
           type: object
-          required: [ valueC, method, measuredAt, symptoms, note, isFever ]
+          required: [valueC, method, measuredAt, symptoms, note, isFever]
           properties:
             valueC: { type: number }
             method: { $ref: '#/components/schemas/Method' }
@@ -1762,7 +1770,7 @@ components:
             isFever: { type: boolean }
     Counts:
       type: object
-      required: [ measuredCount, unmeasuredCount, feverCount, absentCount ]
+      required: [measuredCount, unmeasuredCount, feverCount, absentCount]
       properties:
         measuredCount: { type: integer }
         unmeasuredCount: { type: integer }
@@ -1770,7 +1778,8 @@ components:
         absentCount: { type: integer }
     RosterReading:
       type: object
-      required: [ id, valueC, method, measuredAt, symptoms, isFever, isProxy, enteredById, enteredByName ]
+      required:
+        [id, valueC, method, measuredAt, symptoms, isFever, isProxy, enteredById, enteredByName]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         valueC: { type: number }
@@ -1798,7 +1807,7 @@ components:
           absence,
           deadlineAt,
           remindedAt,
-          hasHighRiskItinerary
+          hasHighRiskItinerary,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1810,7 +1819,8 @@ components:
         hasFever: { type: boolean }
         latestReading:
           type: object
-          required: [ id, valueC, method, measuredAt, symptoms, isFever, isProxy, enteredById, enteredByName ]
+          required:
+            [id, valueC, method, measuredAt, symptoms, isFever, isProxy, enteredById, enteredByName]
           properties:
             id: { $ref: '#/components/schemas/Id' }
             valueC: { type: number }
@@ -1848,7 +1858,7 @@ components:
           deadlineAt,
           invitedCount,
           counts,
-          people
+          people,
         ]
       properties:
         groupId: { $ref: '#/components/schemas/Id' }
@@ -1866,7 +1876,7 @@ components:
           description: Ordered by name.
     DailySummary:
       type: object
-      required: [ localDate, counts, absentSickCount, invitedCount, personCount, groups ]
+      required: [localDate, counts, absentSickCount, invitedCount, personCount, groups]
       properties:
         localDate: { $ref: '#/components/schemas/LocalDate' }
         counts: { $ref: '#/components/schemas/Counts' }
@@ -1879,19 +1889,20 @@ components:
           type: array
           items:
             type: object
-            required: [ groupId, name, deadlineAt, isMeasurementDay, counts ]
+            required: [groupId, name, deadlineAt, isMeasurementDay, counts]
             properties:
               groupId: { $ref: '#/components/schemas/NullableId' }
               name: { type: string }
               deadlineAt: { $ref: '#/components/schemas/NullableInstant' }
               isMeasurementDay: { type: boolean }
               counts: { $ref: '#/components/schemas/Counts' }
-          description: Every group by name. A last row with a null groupId holds the counted people who are on
+          description:
+            Every group by name. A last row with a null groupId holds the counted people who are on
             no roster, if there are any.
     ItineraryInput:
       type: object
       additionalProperties: false
-      required: [ id, place, startDate, endDate, updatedAt ]
+      required: [id, place, startDate, endDate, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         place:
@@ -1918,7 +1929,7 @@ components:
           highRisk,
           createdAt,
           updatedAt,
-          deleted
+          deleted,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1935,7 +1946,7 @@ components:
     AnnouncementInput:
       type: object
       additionalProperties: false
-      required: [ id, title, body, status, updatedAt ]
+      required: [id, title, body, status, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         title:
@@ -1965,7 +1976,7 @@ components:
           publishedAt,
           updatedAt,
           deleted,
-          isRead
+          isRead,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1991,19 +2002,7 @@ components:
     ReportJob:
       type: object
       required:
-        [
-          id,
-          orgId,
-          requestedById,
-          from,
-          to,
-          groupId,
-          groupName,
-          status,
-          error,
-          rowCount,
-          createdAt
-        ]
+        [id, orgId, requestedById, from, to, groupId, groupName, status, error, rowCount, createdAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -2014,16 +2013,16 @@ components:
         groupName: { type: string, nullable: true }
         status:
           type: string
-          enum: [ queued, sent, failed ]
+          enum: [queued, sent, failed]
         error:
           type: string
-          enum: [ report_too_large, requester_not_chief_admin, delivery_failed, null ]
+          enum: [report_too_large, requester_not_chief_admin, delivery_failed, null]
           nullable: true
         rowCount: { type: integer, nullable: true }
         createdAt: { $ref: '#/components/schemas/Instant' }
     ImportResult:
       type: object
-      required: [ newGroupNames, rows ]
+      required: [newGroupNames, rows]
       properties:
         newGroupNames:
           type: array
@@ -2032,7 +2031,7 @@ components:
           type: array
           items:
             type: object
-            required: [ rowNumber, name, email, referenceNumber, role, groupName, importAction ]
+            required: [rowNumber, name, email, referenceNumber, role, groupName, importAction]
             properties:
               rowNumber:
                 type: integer
@@ -2044,11 +2043,12 @@ components:
               groupName: { type: string, nullable: true }
               importAction:
                 type: string
-                enum: [ invite, create, skip, error ]
+                enum: [invite, create, skip, error]
               errorCode:
                 type: string
                 enum:
                   [
+                    too_many_cells,
                     name_missing,
                     name_too_long,
                     email_invalid,
@@ -2059,5 +2059,5 @@ components:
                     group_name_too_long,
                     reference_number_too_long,
                     reference_number_repeated,
-                    indistinguishable_row
+                    indistinguishable_row,
                   ]
