@@ -1,6 +1,88 @@
-import Screen from '../components/common/Screen';
-import TabHeader from '../components/common/TabHeader';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-const LoginScreen = () => <Screen header={<TabHeader title="Login" />} />;
+import AuthBackdrop from '../components/account/AuthBackdrop';
+import AuthHeading from '../components/account/AuthHeading';
+import InvitationHint from '../components/account/InvitationHint';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import Logo from '../components/common/Logo';
+import Screen from '../components/common/Screen';
+import FormError from '../components/form/FormError';
+import TextField from '../components/form/TextField';
+import Banner from '../components/status/Banner';
+import { useServerForm } from '../hooks/useServerForm';
+import { useLoginMutation } from '../store/endpoints/authApi';
+import { selectHasSessionExpired } from '../store/session/sessionSlice';
+import { signIn } from '../store/session/sessionThunks';
+import { spacing } from '../theme/tokens';
+import { loginSchema } from '../utils/accountSchemas';
+import { ERROR_MESSAGES } from '../utils/errorMessages';
+
+const LoginScreen = ({ navigation, route }) => {
+  const dispatch = useDispatch();
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const [login] = useLoginMutation();
+  const { control, getValues, setFocus, submit, isSubmitting, submitError } = useServerForm({
+    schema: loginSchema,
+    defaultValues: { email: route.params?.email ?? '', password: '' },
+    errorFields: { invalid_credentials: 'password' },
+    errorMessages: { network_error: 'Signing in needs a connection. Check yours and try again.' },
+    onSubmit: async (credentials) => dispatch(signIn(await login(credentials).unwrap())),
+  });
+
+  return (
+    <Screen backdrop={<AuthBackdrop />}>
+      <View style={styles.brand}>
+        <Logo />
+      </View>
+      <AuthHeading title="Welcome back" message="Sign in to record today’s temperature." />
+      {hasSessionExpired && <Banner isAnnounced message={ERROR_MESSAGES.invalid_token} />}
+      <TextField
+        control={control}
+        name="email"
+        label="Email"
+        type="email"
+        textContentType="username"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <TextField
+        control={control}
+        name="password"
+        label="Password"
+        type="password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Button
+        label="Forgot password"
+        variant="text"
+        isSmall
+        onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+        style={styles.forgotPassword}
+      />
+      <FormError message={submitError} />
+      <Button label="Sign in" isBusy={isSubmitting} onPress={submit} />
+      <View style={styles.registration}>
+        <AppText variant="small" tone="secondary" align="center">
+          Setting up a company, a school or just yourself?
+        </AppText>
+        <Button
+          label="Request registration"
+          variant="tonal"
+          onPress={() => navigation.navigate('Registration')}
+        />
+        <InvitationHint />
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
+  forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.sm },
+  registration: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.md },
+});
 
 export default LoginScreen;
