@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const JEST_FILES = ['**/*.test.js', 'test/**'];
-const NODE_FILES = ['*.config.js', 'e2e/**', 'scripts/**', 'test/**'];
+const NODE_FILES = ['**/*.config.js', 'e2e/**', 'plugins/**', 'scripts/**', 'test/**'];
 
 module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', 'coverage/', 'e2e/output/', '**/*.d.ts']),
