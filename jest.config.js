@@ -1,5 +1,5 @@
 // These packages publish ES modules, in addition to those that jest-expo already transforms.
-const ES_MODULE_PACKAGES = 'react-redux|@reduxjs/toolkit|immer|victory|@shopify/flash-list';
+const ES_MODULE_PACKAGES = 'react-redux|@reduxjs/toolkit|immer|victory|@shopify/flash-list|yaml';
 
 const createProject = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);

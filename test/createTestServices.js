@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act } from '@testing-library/react-native';
 import nodeAxios from 'axios/dist/node/axios.cjs';
+import { AppState, DeviceEventEmitter } from 'react-native';
 
 import TestDateTimePicker from './TestDateTimePicker';
 
@@ -55,6 +56,11 @@ export const createTestServices = ({ apiUrl = 'http://127.0.0.1', ...deviceState
   const connectivityChanges = createEmitter();
   const openedLinks = createEmitter();
   const reminderTaps = createEmitter();
+  const appStateChanges = createEmitter();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((eventName, listener) => ({
+    remove: appStateChanges.subscribe(listener),
+  }));
 
   const device = {
     isOnline: true,
@@ -68,6 +74,11 @@ export const createTestServices = ({ apiUrl = 'http://127.0.0.1', ...deviceState
       device.isOnline = isOnline;
       return connectivityChanges.emit(isOnline);
     },
+    setAppState: (appState) => {
+      AppState.currentState = appState;
+      return appStateChanges.emit(appState);
+    },
+    pressAndroidBack: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
     openLink: openedLinks.emit,
     tapReminder: reminderTaps.emit,
   };
