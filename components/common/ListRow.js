@@ -4,6 +4,10 @@ import { spacing } from '../../theme/tokens';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import TextSlot from './TextSlot';
+import useScaledWindowWidth from './useScaledWindowWidth';
+
+// Below this width, reached only with enlarged text, `leading` is omitted and `action` is stacked.
+const MIN_INLINE_WIDTH = 260;
 
 /** A row without a frame. `action` is a sibling of the pressable area, so controls never nest. */
 const ListRow = ({
@@ -21,15 +25,25 @@ const ListRow = ({
   style,
   ...contentProps
 }) => {
+  const isStacked = useScaledWindowWidth() < MIN_INLINE_WIDTH;
   const Content = onPress ? Tappable : View;
 
   return (
-    <View style={[styles.row, style]}>
-      <Content {...contentProps} {...(onPress && { onPress })} style={styles.content}>
-        {leading}
+    <View style={[!isStacked && styles.row, style]}>
+      <Content
+        {...contentProps}
+        {...(onPress && { onPress })}
+        style={[styles.content, !isStacked && styles.inlineContent]}
+      >
+        {!isStacked && leading}
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <TextSlot tone={titleTone} weight={titleWeight} numberOfLines={2} style={styles.title}>
+            <TextSlot
+              tone={titleTone}
+              weight={titleWeight}
+              numberOfLines={isStacked ? 4 : 2}
+              style={styles.title}
+            >
               {title}
             </TextSlot>
             {titleAccessory}
@@ -48,7 +62,9 @@ const ListRow = ({
         )}
         {hasChevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
       </Content>
-      {Boolean(action) && <View style={styles.action}>{action}</View>}
+      {Boolean(action) && (
+        <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>
+      )}
     </View>
   );
 };
@@ -56,7 +72,6 @@ const ListRow = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -64,6 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  inlineContent: { flex: 1 },
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
@@ -73,6 +89,7 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
+  stackedAction: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   action: {
     maxWidth: '45%',
     marginLeft: -spacing.sm,

@@ -10,6 +10,7 @@ import QueryError from './QueryError';
 import QueryListEntry from './QueryListEntry';
 import SkeletonRows from './SkeletonRows';
 import StaleDataBanner from './StaleDataBanner';
+import useEndReachedHandler from './useEndReachedHandler';
 import useRefreshControl from './useRefreshControl';
 
 const getItemId = (item) => item.id;
@@ -36,6 +37,7 @@ const QueryList = ({
   ...listProps
 }) => {
   const { isLoading, isFailed } = getQueryState(query);
+  const handleEndReached = useEndReachedHandler(query);
   const refreshControl = useRefreshControl(
     onRefresh ?? (query.isUninitialized ? undefined : query.refetch),
   );
@@ -56,10 +58,6 @@ const QueryList = ({
   const renderPlaceholder = () => {
     if (isLoading) return <SkeletonRows />;
     return isFailed ? <QueryError query={query} /> : empty;
-  };
-
-  const handleEndReached = () => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   };
 
   return (

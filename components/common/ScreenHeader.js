@@ -31,12 +31,12 @@ const ScreenHeader = ({ title, leading = 'back', onBack, right, tone }) => {
           variant="heading"
           tone={tone}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.4}
         >
           {title}
         </TextSlot>
       </View>
-      <TextSlot variant="small" tone="secondary" isTabular>
+      <TextSlot variant="small" tone="secondary" isTabular maxFontSizeMultiplier={1.3}>
         {right}
       </TextSlot>
     </View>

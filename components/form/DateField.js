@@ -13,6 +13,7 @@ const DateField = ({
   minimum,
   maximum,
   placeholder = 'Choose a date',
+  onChange,
   ...fieldProps
 }) => {
   const { DateTimePicker } = useDeviceServices();
@@ -23,6 +24,7 @@ const DateField = ({
     setIsOpen(false);
     field.onChange(date);
     field.onBlur();
+    onChange?.(date);
   };
 
   return (

@@ -18,7 +18,7 @@ const FieldOutline = ({ label, hasError, isFocused, children }) => {
   const edgeStyle = { borderColor, borderTopWidth: width, borderBottomWidth: width };
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, { backgroundColor: colors.surface }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.outline]}>
         <View style={[styles.start, edgeStyle, { borderLeftWidth: width }]} />
         <View style={[styles.notch, { borderColor, borderBottomWidth: width }]}>
@@ -40,7 +40,13 @@ const FieldOutline = ({ label, hasError, isFocused, children }) => {
 };
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', minHeight: 56, marginTop: spacing.sm },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    marginTop: spacing.sm,
+    borderRadius: radius.field,
+  },
   outline: { flexDirection: 'row', pointerEvents: 'none' },
   start: {
     width: LABEL_OFFSET,
