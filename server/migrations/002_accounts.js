@@ -19,7 +19,7 @@ export async function up(knex) {
     table.string('applicant_name', 200).notNullable();
     addEmail(table).notNullable().index();
     addBinaryString(table, 'password_hash', 255);
-    table.enu('status', ['pending', 'verified', 'expired']).notNullable();
+    table.enu('status', ['pending', 'verified']).notNullable();
     addTokenHash(table);
     addInstant(table, 'expires_at').notNullable().index();
     addInstant(table, 'created_at').notNullable();
@@ -67,10 +67,8 @@ export async function up(knex) {
     addUuid(table, 'org_id').notNullable();
     addParentId(table, 'person_id', 'people');
     addEmail(table).notNullable();
-    table.enu('role', ['member', 'groupAdmin', 'chiefAdmin']).notNullable();
-    addUuid(table, 'group_id');
     addUuid(table, 'invited_by_id');
-    table.enu('status', ['sent', 'accepted', 'revoked', 'expired']).notNullable();
+    table.enu('status', ['sent', 'accepted', 'revoked']).notNullable();
     addTokenHash(table);
     addInstant(table, 'expires_at').notNullable().index();
     addInstant(table, 'created_at').notNullable();

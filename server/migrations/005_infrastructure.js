@@ -12,7 +12,6 @@ export async function up(knex) {
     table.string('type', 64).notNullable();
     table.string('lane', 32).notNullable().comment('Each lane has its own workers');
     table.text('payload').notNullable().comment('JSON');
-    addBinaryString(table, 'deduplication_key', 255).unique();
     table.enu('status', ['queued', 'done', 'failed']).notNullable().defaultTo('queued');
     table.integer('attempt_count').unsigned().notNullable().defaultTo(0);
     addInstant(table, 'run_at').notNullable();

@@ -1,0 +1,3 @@
+export function normaliseEmail(email) {
+  return email.trim().toLowerCase();
+}

@@ -1,0 +1,7 @@
+export function createHealthRepository(database) {
+  return {
+    async ping() {
+      await database.raw('SELECT 1');
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import pino from 'pino';
+
+/**
+ * Reduces an error to fields without personal data. Messages from MySQL and from an SMTP server
+ * quote values and addresses, so their codes stand in for them.
+ */
+export function serializeError(error) {
+  const quotesValues = Boolean(error.sql || error.sqlState || error.command);
+  return {
+    type: error.name,
+    code: error.code,
+    responseCode: error.responseCode,
+    message: quotesValues ? undefined : error.message,
+    stack: error.stack
+      ?.slice(error.stack.indexOf(error.message) + error.message.length)
+      .split('\n')
+      .filter((line) => line.startsWith('    at '))
+      .join('\n'),
+  };
+}
+
+/** Creates a JSON logger. Log an error under the key `error`, so that it is redacted. */
+export function createLogger(level, destination) {
+  return pino({ level, serializers: { error: serializeError } }, destination);
+}

@@ -1,0 +1,52 @@
+import { createCredentialChecker } from '../auth/credentialChecker.js';
+import { hashPassword } from '../auth/passwords.js';
+import { replacePassword } from '../auth/replacePassword.js';
+import { createTokenIssuer } from '../auth/tokenIssuer.js';
+import { assertFound } from '../errors.js';
+import { toPersonView } from '../people/personView.js';
+
+function toGroupSchedule({ id, name, dailyDeadline, measurementWeekdays }) {
+  return { id, name, dailyDeadline, measurementWeekdays };
+}
+
+export function createMeService(dependencies) {
+  const { repositories, runInTransaction } = dependencies;
+  const credentialChecker = createCredentialChecker(dependencies);
+  const tokenIssuer = createTokenIssuer(dependencies);
+
+  async function getMe({ orgId, personId, groupId, administeredGroupIds }) {
+    const groupIds = groupId ? [groupId, ...administeredGroupIds] : administeredGroupIds;
+    const [person, organisation, groups] = await Promise.all([
+      repositories.people.findById(orgId, personId),
+      repositories.organisations.findById(orgId),
+      repositories.groups.list(orgId, { ids: groupIds }),
+    ]);
+    const schedules = groups.map(toGroupSchedule);
+    return {
+      person: toPersonView(assertFound(person, 'Person', personId)),
+      organisation,
+      group: schedules.find(({ id }) => id === groupId) ?? null,
+      administeredGroups: schedules.filter(({ id }) => administeredGroupIds.includes(id)),
+    };
+  }
+
+  return {
+    getMe,
+
+    async updateMe(caller, { name = caller.name, ...preferences }) {
+      const changes = { ...preferences, name: name.trim() };
+      await repositories.people.update(caller.orgId, caller.personId, changes);
+      return getMe(caller);
+    },
+
+    async changePassword(caller, { currentPassword, newPassword, ipAddress }) {
+      const attempt = { password: currentPassword, ipAddress };
+      const account = await credentialChecker.checkCallerPassword(caller, attempt);
+      const passwordHash = await hashPassword(newPassword);
+      return runInTransaction(async (transaction) => {
+        await replacePassword(transaction, account.id, passwordHash);
+        return tokenIssuer.startSession(transaction, account);
+      });
+    },
+  };
+}
