@@ -8,14 +8,14 @@ import {
 } from './support/schemaBuilder.js';
 
 const SORT_COLUMNS = ['local_date', 'measured_at', 'sequence_number'];
-const FLAG_COLUMNS = ['deleted', 'is_fever', 'is_proxy'];
+const FILTER_COLUMNS = ['person_id', 'deleted', 'is_fever', 'is_proxy'];
 
 /**
- * Adds an index that returns the rows matching `keyColumns` in list order. The remaining flags
- * follow the sort columns, so every combination of filters is evaluated inside the index.
+ * Adds an index that returns the rows matching `keyColumns` in list order. The other filter
+ * columns follow the sort columns, so combined filters are evaluated inside the index.
  */
-function addListIndex(table, indexName, keyColumns) {
-  const columns = new Set([...keyColumns, ...SORT_COLUMNS, ...FLAG_COLUMNS]);
+function addListIndex(table, indexName, keyColumns, extraColumns = []) {
+  const columns = new Set([...keyColumns, ...SORT_COLUMNS, ...FILTER_COLUMNS, ...extraColumns]);
   table.index([...columns], indexName);
 }
 
@@ -42,7 +42,7 @@ export async function up(knex) {
     table.boolean('deleted').notNullable().defaultTo(false);
     addInstant(table, 'created_at').notNullable();
     addInstant(table, 'updated_at').notNullable();
-    addListIndex(table, 'readings_by_person', ['person_id']);
+    addListIndex(table, 'readings_by_person', ['person_id'], ['org_id', 'group_id']);
     addListIndex(table, 'readings_by_org', ['org_id', 'deleted']);
     addListIndex(table, 'readings_by_group', ['org_id', 'group_id']);
     addListIndex(table, 'readings_by_fever', ['org_id', 'is_fever']);
@@ -67,16 +67,12 @@ export async function up(knex) {
     table.index(['org_id', 'person_id']);
   });
 
-  // The primary key admits only a person's first fever of a day.
+  // One row for each person and day whose fever an alert has covered.
   await createTable(knex, 'fever_alerts', (table) => {
     addParentId(table, 'person_id', 'people');
     table.date('local_date').notNullable();
     addUuid(table, 'org_id').notNullable();
-    addUuid(table, 'group_id');
-    addUuid(table, 'entered_by_id').notNullable();
-    addInstant(table, 'notified_at');
     table.primary(['person_id', 'local_date']);
-    table.index(['org_id', 'group_id', 'notified_at']);
   });
 
   await createTable(knex, 'absences', (table) => {
@@ -91,7 +87,8 @@ export async function up(knex) {
   });
 
   await createTable(knex, 'reports', (table) => {
-    addUuid(table, 'id').primary();
+    table.bigIncrements('sequence_number');
+    addUuid(table, 'id').notNullable().unique();
     addParentId(table, 'org_id', 'organisations');
     addUuid(table, 'requested_by_id').notNullable();
     table.date('from_date').notNullable();
@@ -101,8 +98,7 @@ export async function up(knex) {
     table.string('error', 255);
     table.integer('row_count').unsigned();
     addInstant(table, 'created_at').notNullable();
-    addInstant(table, 'finished_at');
-    table.index(['org_id', 'created_at']);
+    table.index(['org_id', 'requested_by_id']);
   });
 }
 

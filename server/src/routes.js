@@ -1,4 +1,6 @@
 import { Router } from 'express';
+import { addAbsenceRoutes } from './absences/absenceRoutes.js';
+import { createAbsenceService } from './absences/absenceService.js';
 import { addAnnouncementRoutes } from './announcements/announcementRoutes.js';
 import { createAnnouncementService } from './announcements/announcementService.js';
 import { addSessionRoutes } from './auth/sessionRoutes.js';
@@ -8,6 +10,16 @@ import { addItineraryRoutes } from './itineraries/itineraryRoutes.js';
 import { createItineraryService } from './itineraries/itineraryService.js';
 import { addMeRoutes } from './me/meRoutes.js';
 import { createMeService } from './me/meService.js';
+import { createReadingQueryService } from './readings/readingQueryService.js';
+import { addReadingRoutes } from './readings/readingRoutes.js';
+import { createReadingWriteService } from './readings/readingWriteService.js';
+import { addReminderRoutes } from './reminders/reminderRoutes.js';
+import { createReminderService } from './reminders/reminderService.js';
+import { addReportRoutes } from './reports/reportRoutes.js';
+import { createReportService } from './reports/reportService.js';
+import { createDailySummaryService } from './roster/dailySummaryService.js';
+import { addRosterRoutes } from './roster/rosterRoutes.js';
+import { createRosterService } from './roster/rosterService.js';
 
 export function createRouter(dependencies) {
   const router = Router();
@@ -16,5 +28,18 @@ export function createRouter(dependencies) {
   addMeRoutes(router, createMeService(dependencies));
   addItineraryRoutes(router, createItineraryService(dependencies));
   addAnnouncementRoutes(router, createAnnouncementService(dependencies));
+  addReadingRoutes(
+    router,
+    createReadingQueryService(dependencies),
+    createReadingWriteService(dependencies),
+  );
+  addRosterRoutes(
+    router,
+    createRosterService(dependencies),
+    createDailySummaryService(dependencies),
+  );
+  addAbsenceRoutes(router, createAbsenceService(dependencies));
+  addReminderRoutes(router, createReminderService(dependencies));
+  addReportRoutes(router, createReportService(dependencies));
   return router;
 }

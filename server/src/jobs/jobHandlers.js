@@ -1,5 +1,13 @@
+import {
+  createFeverAlertJobHandler,
+  createFeverAlertMailJobHandler,
+  FEVER_ALERT_JOB,
+  FEVER_ALERT_MAIL_JOB,
+} from '../feverAlerts/feverAlertJobs.js';
 import { createInvitationMailHandler } from '../invitations/invitationMail.js';
 import { INVITATION_MAIL_JOB } from '../invitations/invitePeople.js';
+import { createReminderJobHandler, REMINDER_JOB } from '../reminders/reminderJob.js';
+import { createReportJobHandler, REPORT_JOB } from '../reports/reportJob.js';
 
 /**
  * Maps each job type to `{ run(payload), onFailure?(payload, error), maxAttempts? }`.
@@ -8,5 +16,9 @@ import { INVITATION_MAIL_JOB } from '../invitations/invitePeople.js';
 export function createJobHandlers(dependencies) {
   return {
     [INVITATION_MAIL_JOB.type]: createInvitationMailHandler(dependencies),
+    [FEVER_ALERT_JOB.type]: createFeverAlertJobHandler(dependencies),
+    [FEVER_ALERT_MAIL_JOB.type]: createFeverAlertMailJobHandler(dependencies),
+    [REMINDER_JOB.type]: createReminderJobHandler(dependencies),
+    [REPORT_JOB.type]: createReportJobHandler(dependencies),
   };
 }
