@@ -7,7 +7,12 @@ export const rosterApi = api.injectEndpoints({
       query: (groupId) => ({ url: '/roster', params: { groupId } }),
       providesTags: ['Roster'],
     }),
+    /** @see {import('../../services/apiTypes').operations['remindGroup']} */
+    remindGroup: builder.mutation({
+      query: (groupId) => ({ method: 'post', url: `/groups/${groupId}/remind` }),
+      invalidatesTags: ['Roster'],
+    }),
   }),
 });
 
-export const { useGetRosterQuery } = rosterApi;
+export const { useGetRosterQuery, useRemindGroupMutation } = rosterApi;
