@@ -5,11 +5,13 @@ import OfflineSubscriptions from '../components/app/OfflineSubscriptions';
 import ModalHost from '../components/common/ModalHost';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { MeContext } from '../hooks/useMe';
+import { usePendingLink } from '../hooks/usePendingLink';
 import { TodayContext } from '../hooks/useToday';
 import ProfileLoadingScreen from '../screens/ProfileLoadingScreen';
 import RestartScreen from '../screens/RestartScreen';
 import { selectMe, selectSessionStatus, selectToday } from '../store/session/sessionSlice';
 import useAppTheme from '../theme/useAppTheme';
+import DeepLinkHandler from './DeepLinkHandler';
 import RootStack from './RootStack';
 
 const RootNavigator = () => {
@@ -18,6 +20,7 @@ const RootNavigator = () => {
   const sessionStatus = useSelector(selectSessionStatus);
   const me = useSelector(selectMe);
   const today = useSelector(selectToday);
+  const { link, clearLink } = usePendingLink();
   useHideSplashScreen(sessionStatus !== 'restoring');
 
   if (sessionStatus === 'restoring') return null;
@@ -39,6 +42,7 @@ const RootNavigator = () => {
           <NavigationContainer ref={navigationRef} theme={navigationTheme}>
             {me && <OfflineSubscriptions />}
             <RootStack />
+            {link && <DeepLinkHandler link={link} onHandled={clearLink} />}
           </NavigationContainer>
         </ModalHost>
       </TodayContext>

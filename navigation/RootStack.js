@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { useMe } from '../hooks/useMe';
 import MainTabs from './MainTabs';
-import { linkScreens, settingsScreens, signedOutScreens } from './screenGroups/accountScreens';
+import {
+  linkScreens,
+  organisationScreens,
+  settingsScreens,
+  signedOutScreens,
+} from './screenGroups/accountScreens';
 import { announcementAdminScreens, contentScreens } from './screenGroups/contentScreens';
 import { historyScreens, memberDetailScreens } from './screenGroups/historyScreens';
 import { peopleScreens } from './screenGroups/peopleScreens';
@@ -29,6 +34,7 @@ const SCREENS_BY_ROLE = {
     ...groupAdminScreens,
     ...recordsScreens,
     ...peopleScreens,
+    ...organisationScreens,
     ...announcementAdminScreens,
   },
 };

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AuthBackdrop from '../components/account/AuthBackdrop';
 import AuthHeading from '../components/account/AuthHeading';
+import ForgotPasswordLink from '../components/account/ForgotPasswordLink';
 import InvitationHint from '../components/account/InvitationHint';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
@@ -23,13 +25,18 @@ const LoginScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
   const [login] = useLoginMutation();
-  const { control, getValues, setFocus, submit, isSubmitting, submitError } = useServerForm({
+  const { control, getValues, setFocus, reset, submit, isSubmitting, submitError } = useServerForm({
     schema: loginSchema,
-    defaultValues: { email: route.params?.email ?? '', password: '' },
+    defaultValues: { email: '', password: '' },
     errorFields: { invalid_credentials: 'password' },
     errorMessages: { network_error: 'Signing in needs a connection. Check yours and try again.' },
     onSubmit: async (credentials) => dispatch(signIn(await login(credentials).unwrap())),
   });
+
+  const suggestedEmail = route.params?.email;
+  useEffect(() => {
+    if (suggestedEmail) reset({ email: suggestedEmail, password: '' });
+  }, [reset, suggestedEmail]);
 
   return (
     <Screen backdrop={<AuthBackdrop />}>
@@ -55,13 +62,7 @@ const LoginScreen = ({ navigation, route }) => {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <Button
-        label="Forgot password"
-        variant="text"
-        isSmall
-        onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
-        style={styles.forgotPassword}
-      />
+      <ForgotPasswordLink getEmail={() => getValues('email')} />
       <FormError message={submitError} />
       <Button label="Sign in" isBusy={isSubmitting} onPress={submit} />
       <View style={styles.registration}>
@@ -81,7 +82,6 @@ const LoginScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
-  forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.sm },
   registration: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.md },
 });
 

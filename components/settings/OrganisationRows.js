@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useMe } from '../../hooks/useMe';
+import { formatTemperature } from '../../utils/temperature';
+import RowGroup from '../common/RowGroup';
+import SectionLabel from '../common/SectionLabel';
+import SettingsRow from './SettingsRow';
+
+const OrganisationRows = () => {
+  const navigation = useNavigation();
+  const { person, organisation } = useMe();
+  const isChiefAdmin = person.role === 'chiefAdmin';
+  const openOrganisationSettings = () => navigation.navigate('OrganisationSettings');
+
+  return (
+    <>
+      <SectionLabel>{organisation.isPersonal ? 'Your log' : organisation.name}</SectionLabel>
+      <RowGroup>
+        <SettingsRow
+          icon="thermometer-outline"
+          title="Fever threshold"
+          subtitle={isChiefAdmin ? undefined : 'Set by your organisation'}
+          trailing={formatTemperature(organisation.feverThresholdC)}
+          onPress={isChiefAdmin ? openOrganisationSettings : undefined}
+        />
+        {isChiefAdmin && (
+          <SettingsRow
+            icon="business-outline"
+            title={organisation.isPersonal ? 'Log settings' : 'Organisation settings'}
+            subtitle="Name, threshold and timezone"
+            onPress={openOrganisationSettings}
+          />
+        )}
+        {organisation.isPersonal && (
+          <SettingsRow
+            icon="people-outline"
+            title="People & groups"
+            subtitle="Add family or colleagues"
+            onPress={() => navigation.navigate('People')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+};
+
+export default OrganisationRows;

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useServerForm } from '../../hooks/useServerForm';
+import FormFooter from '../account/FormFooter';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import useSnackbar from '../common/useSnackbar';
+import DiscardGuard from '../form/DiscardGuard';
+import useDiscardGuard from '../form/useDiscardGuard';
+
+/**
+ * A screen that saves a form, confirms with `successMessage` and goes back. `children` is called
+ * with the form, and the remaining props are the options of `useServerForm`.
+ */
+const SettingsForm = ({ title, successMessage, onSubmit, children, ...formOptions }) => {
+  const navigation = useNavigation();
+  const guard = useDiscardGuard();
+  const { showSnackbar } = useSnackbar();
+  const form = useServerForm({
+    ...formOptions,
+    async onSubmit(values) {
+      await onSubmit(values);
+      showSnackbar(successMessage);
+      guard.allowLeave();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      footer={<FormFooter form={form} label="Save" />}
+    >
+      {children(form)}
+      <DiscardGuard guard={guard} isDirty={form.isDirty} />
+    </Screen>
+  );
+};
+
+export default SettingsForm;

@@ -1,0 +1,47 @@
+import { useDispatch } from 'react-redux';
+
+import ForgotPasswordLink from '../components/account/ForgotPasswordLink';
+import NewPasswordField from '../components/account/NewPasswordField';
+import TextField from '../components/form/TextField';
+import SettingsForm from '../components/settings/SettingsForm';
+import Banner from '../components/status/Banner';
+import { useMe } from '../hooks/useMe';
+import { useChangePasswordMutation } from '../store/endpoints/accountApi';
+import { replaceTokens } from '../store/session/sessionThunks';
+import { changePasswordSchema } from '../utils/accountSchemas';
+
+const ChangePasswordScreen = () => {
+  const dispatch = useDispatch();
+  const { person } = useMe();
+  const [changePassword] = useChangePasswordMutation();
+
+  return (
+    <SettingsForm
+      title="Change password"
+      successMessage="Password changed."
+      schema={changePasswordSchema}
+      defaultValues={{ currentPassword: '', newPassword: '' }}
+      errorFields={{ invalid_credentials: 'currentPassword' }}
+      errorMessages={{ invalid_credentials: 'That isn’t your current password.' }}
+      onSubmit={async (values) => dispatch(replaceTokens(await changePassword(values).unwrap()))}
+    >
+      {(form) => (
+        <>
+          <TextField
+            control={form.control}
+            name="currentPassword"
+            label="Current password"
+            type="password"
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('newPassword')}
+          />
+          <ForgotPasswordLink getEmail={() => person.email} />
+          <NewPasswordField form={form} name="newPassword" label="New password" />
+          <Banner message="You stay signed in here. Other phones will be signed out." />
+        </>
+      )}
+    </SettingsForm>
+  );
+};
+
+export default ChangePasswordScreen;

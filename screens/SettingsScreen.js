@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import SignOutDialog from '../components/account/SignOutDialog';
+import RowGroup from '../components/common/RowGroup';
+import Screen from '../components/common/Screen';
+import SectionLabel from '../components/common/SectionLabel';
+import FeverAlertRow from '../components/settings/FeverAlertRow';
+import OrganisationRows from '../components/settings/OrganisationRows';
+import ProfileHero from '../components/settings/ProfileHero';
+import SettingsHeader from '../components/settings/SettingsHeader';
+import SettingsRow from '../components/settings/SettingsRow';
+import { useMe } from '../hooks/useMe';
+import { selectUnsentEntries } from '../store/outbox/outboxSlice';
+import { signOut } from '../store/session/sessionThunks';
+import { formatNumber } from '../utils/text';
+
+const SettingsScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const { person, organisation } = useMe();
+  const unsentCount = useSelector((state) => selectUnsentEntries(state).length);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <Screen hasTopInset={false} header={<SettingsHeader />}>
+      <ProfileHero />
+
+      <SectionLabel>Account</SectionLabel>
+      <RowGroup>
+        <SettingsRow
+          icon="person-outline"
+          title="Profile"
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <SettingsRow
+          icon="key-outline"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <SettingsRow
+          icon={unsentCount > 0 ? 'cloud-offline-outline' : 'cloud-done-outline'}
+          tone={unsentCount > 0 ? 'warning' : 'primary'}
+          title="Unsent items"
+          trailing={unsentCount > 0 ? formatNumber(unsentCount) : 'None'}
+          onPress={() => navigation.navigate('Unsent')}
+        />
+      </RowGroup>
+
+      <SectionLabel>Notifications</SectionLabel>
+      {person.role !== 'member' && !organisation.isPersonal && (
+        <RowGroup>
+          <FeverAlertRow />
+        </RowGroup>
+      )}
+
+      <OrganisationRows />
+
+      <SectionLabel>More</SectionLabel>
+      <RowGroup>
+        <SettingsRow
+          icon="information-circle-outline"
+          title="About and privacy"
+          onPress={() => navigation.navigate('About')}
+        />
+        <SettingsRow
+          icon="log-out-outline"
+          title="Sign out"
+          hasChevron={false}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SettingsRow
+          icon="trash-outline"
+          tone="danger"
+          title="Delete my account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+
+      <SignOutDialog
+        isVisible={isConfirmingSignOut}
+        title="Sign out?"
+        message="Daily reminders stop on this phone until you sign in again."
+        onConfirm={() => dispatch(signOut())}
+        onDismiss={() => setIsConfirmingSignOut(false)}
+      />
+    </Screen>
+  );
+};
+
+export default SettingsScreen;
