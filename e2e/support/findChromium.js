@@ -1,0 +1,11 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, a Chromium on PATH, or undefined for Playwright's own download. */
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH ??
+  process.env.PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((executablePath) => existsSync(executablePath));
