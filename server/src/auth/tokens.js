@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { ApiError } from '../errors.js';
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -11,4 +12,8 @@ export function hashToken(token) {
 export function createToken() {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   return { token, tokenHash: hashToken(token) };
+}
+
+export function createTokenExpiredError() {
+  return new ApiError('token_expired', 'The link token is unknown, used, voided or expired');
 }

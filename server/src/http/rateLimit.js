@@ -29,6 +29,11 @@ export async function assertBelowRateLimit(limiter, key) {
   }
 }
 
+/** Counts one event for `key` that has already happened, and so cannot be refused. */
+export async function recordRateLimitEvent(limiter, key) {
+  await limiter.penalty(hashToken(key));
+}
+
 export async function resetRateLimit(limiter, key) {
   await limiter.delete(hashToken(key));
 }

@@ -1,0 +1,40 @@
+import { getLocalDate } from '../dates.js';
+import { enqueueJobs } from '../jobs/jobQueue.js';
+import { runWithOrganisationLock } from './organisationLock.js';
+import {
+  assertNameConfirmed,
+  assertValidThreshold,
+  assertValidTimezone,
+} from './organisationRules.js';
+import { READING_DELETION_JOB } from './readingDeletionJob.js';
+
+export function createOrganisationService(dependencies) {
+  const { clock } = dependencies;
+
+  return {
+    updateOrganisation({ orgId }, changes) {
+      return runWithOrganisationLock(dependencies, orgId, async (transaction, organisation) => {
+        const { name, type, feverThresholdC, timezone } = { ...organisation, ...changes };
+        assertValidTimezone(timezone);
+        assertValidThreshold(feverThresholdC);
+        const settings = { name: name.trim(), type, feverThresholdC, timezone };
+        await transaction.organisations.update(orgId, settings);
+        if (feverThresholdC !== organisation.feverThresholdC) {
+          const today = getLocalDate(clock.now(), timezone);
+          await transaction.readings.reevaluateFever(orgId, today, feverThresholdC);
+        }
+        return { ...organisation, ...settings };
+      });
+    },
+
+    deleteOrganisation({ orgId, personId }, typedName) {
+      return runWithOrganisationLock(dependencies, orgId, async (transaction, organisation) => {
+        assertNameConfirmed(organisation, typedName);
+        const { email } = await transaction.people.findById(orgId, personId);
+        await transaction.registrations.deleteByEmail(email);
+        await transaction.organisations.deleteById(orgId);
+        await enqueueJobs(transaction, READING_DELETION_JOB, [{ orgId }], clock.now());
+      });
+    },
+  };
+}
