@@ -34,6 +34,7 @@ export const deviceReducer = deviceSlice.reducer;
 
 export const selectIsOnline = (state) => state.device.isOnline;
 export const selectLastMethod = (state) => state.device.lastMethod;
+export const selectClockOffsetMs = (state) => state.device.clockOffsetMs;
 
 /** The server's time at the last clock tick, for rendering. It changes once a minute. */
 export const selectNowMs = (state) => state.device.lastTickMs + state.device.clockOffsetMs;
