@@ -1,4 +1,4 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
 /** "Buenos Aires" for America/Argentina/Buenos_Aires */
 export const getTimezoneLabel = (timezone) => timezone.split('/').at(-1).replaceAll('_', ' ');
