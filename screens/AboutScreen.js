@@ -8,6 +8,7 @@ import ScreenHeader from '../components/common/ScreenHeader';
 import SectionLabel from '../components/common/SectionLabel';
 import InfoList from '../components/settings/InfoList';
 import Banner from '../components/status/Banner';
+import { MEDICAL_DISCLAIMER } from '../data/guidance';
 import { PRIVACY_SUMMARY } from '../data/privacySummary';
 import { useDeviceServices } from '../hooks/useDeviceServices';
 import { spacing } from '../theme/tokens';
@@ -23,11 +24,7 @@ const AboutScreen = () => {
           Version {appVersion}
         </AppText>
       </View>
-      <Banner
-        icon="medkit"
-        title="Not medical advice"
-        message="Thermoroll is not a medical device and does not diagnose. If you are worried about your health, consult a doctor."
-      />
+      <Banner icon="medkit" title="Not medical advice" message={MEDICAL_DISCLAIMER} />
       <SectionLabel>Your privacy</SectionLabel>
       <InfoList items={PRIVACY_SUMMARY} />
       <PrivacyNoticeLink />

@@ -5,6 +5,7 @@ import SignOutDialog from '../components/account/SignOutDialog';
 import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/common/Screen';
 import SectionLabel from '../components/common/SectionLabel';
+import ReminderSettings from '../components/reminders/ReminderSettings';
 import FeverAlertRow from '../components/settings/FeverAlertRow';
 import OrganisationRows from '../components/settings/OrganisationRows';
 import ProfileHero from '../components/settings/ProfileHero';
@@ -47,6 +48,7 @@ const SettingsScreen = ({ navigation }) => {
       </RowGroup>
 
       <SectionLabel>Notifications</SectionLabel>
+      <ReminderSettings />
       {person.role !== 'member' && !organisation.isPersonal && (
         <RowGroup>
           <FeverAlertRow />
