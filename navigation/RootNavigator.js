@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import OfflineSubscriptions from '../components/app/OfflineSubscriptions';
 import ModalHost from '../components/common/ModalHost';
+import DailyReminder from '../components/reminders/DailyReminder';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { MeContext } from '../hooks/useMe';
 import { usePendingLink } from '../hooks/usePendingLink';
@@ -42,6 +43,7 @@ const RootNavigator = () => {
           <NavigationContainer ref={navigationRef} theme={navigationTheme}>
             {me && <OfflineSubscriptions />}
             <RootStack />
+            {me && <DailyReminder />}
             {link && <DeepLinkHandler link={link} onHandled={clearLink} />}
           </NavigationContainer>
         </ModalHost>
