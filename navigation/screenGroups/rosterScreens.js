@@ -1,1 +1,4 @@
-export const rosterScreens = {};
+import BatchEntryScreen from '../../screens/BatchEntryScreen';
+import RosterScreen from '../../screens/RosterScreen';
+
+export const rosterScreens = { Roster: RosterScreen, BatchEntry: BatchEntryScreen };

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { formatDistinctName, formatReferenceNumber } from '../../utils/rosterText';
+import { formatDegrees } from '../../utils/temperature';
+import { joinDetails } from '../../utils/text';
+import AppText from '../common/AppText';
+import useAnnouncement from '../common/useAnnouncement';
+
+/** Names the person whom the keypad belongs to. `latestReading` is one they already have today. */
+const PersonHeading = ({ person, nextPerson, latestReading }) => {
+  const isShortWindow = useIsShortWindow();
+  useAnnouncement(formatDistinctName(person));
+  const subtitle = joinDetails(
+    formatReferenceNumber(person),
+    latestReading && `has ${formatDegrees(latestReading.valueC)} today`,
+    nextPerson && `next: ${formatDistinctName(nextPerson)}`,
+  );
+
+  return (
+    <View>
+      <AppText
+        role="heading"
+        variant={isShortWindow ? 'heading' : 'largeTitle'}
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
+        {person.name}
+      </AppText>
+      {/* The space keeps the line's height, so that the value stays put from person to person. */}
+      <AppText variant="small" tone="secondary" align="center" numberOfLines={1}>
+        {subtitle || ' '}
+      </AppText>
+    </View>
+  );
+};
+
+export default PersonHeading;
