@@ -9,6 +9,7 @@ const createProject = (platform) => {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.js'],
     modulePathIgnorePatterns: ['server', 'e2e', 'dist'].map((name) => `<rootDir>/${name}/`),
+    testEnvironment: '<rootDir>/test/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

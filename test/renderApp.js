@@ -38,6 +38,8 @@ export const setUpTestServer = () => {
     Object.assign(server, client, { setClock });
   });
   beforeEach(async () => {
+    // Responses arrive at any moment, so updates outside act() are expected.
+    global.IS_REACT_ACT_ENVIRONMENT = false;
     jest.useFakeTimers({ advanceTimers: true, doNotFake: REAL_TIMER_APIS });
     await resetTestServer(server);
   });

@@ -20,3 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Screens wait for a real server, which can take more than the default second on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// @react-navigation/stack triggers this deprecation warning on import, in every whole-app test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) printWarning(message, ...details);
+};
