@@ -57,7 +57,7 @@ const NAMED_MEMBERS = {
   yusuf: { name: 'Yusuf Demir', group: 'kitchen' },
 };
 
-// The two lengths are coprime, so stepping through both lists never repeats a full name.
+// The two lengths are coprime, so a full name repeats only after every pair is used.
 const FIRST_NAMES =
   `Aisha Alfie Anika Arjun Ava Callum Carmen Dev Elena Emeka Esme Farah Finn Gabriel
   Harper Ibrahim Isla Jack Jia Kai Layla Leo Lucía Maya Mateo Nadia Niamh Oliver Omar Poppy Rhys
@@ -67,6 +67,12 @@ const LAST_NAMES = `Abbott Ahmed Alvarez Bailey Banerjee Campbell Costa Davies D
   Quinn Reid Santos Singh Tanaka Thompson Usman Walker Wong Wright Yilmaz Young Zhang Baker Clarke
   Ellis`.split(/\s+/);
 
+export function createName(index) {
+  const firstName = FIRST_NAMES[(index * 5) % FIRST_NAMES.length];
+  const lastName = LAST_NAMES[(index * 7) % LAST_NAMES.length];
+  return `${firstName} ${lastName}`;
+}
+
 function createUnnamedMembers() {
   const namedMembers = Object.values(NAMED_MEMBERS);
   const groupKeys = Object.entries(MEMBER_COUNT_BY_GROUP).flatMap(([groupKey, memberCount]) => {
@@ -74,10 +80,8 @@ function createUnnamedMembers() {
     return Array(memberCount - namedCount).fill(groupKey);
   });
   return groupKeys.map((group, index) => {
-    const firstName = FIRST_NAMES[(index * 5) % FIRST_NAMES.length];
-    const lastName = LAST_NAMES[(index * 7) % LAST_NAMES.length];
     const signIn = index % 9 === 4 ? NO_SIGN_IN : {};
-    return [`member${index}`, { name: `${firstName} ${lastName}`, group, ...signIn }];
+    return [`member${index}`, { name: createName(index), group, ...signIn }];
   });
 }
 

@@ -70,21 +70,23 @@ export function evaluateEdit(reading, values, { timezone, feverThresholdC }, now
   };
 }
 
-/** A retry carries the original `measuredAt`, which may have been capped at `createdAt`. */
-function matchesMeasuredAt(reading, measuredAt) {
-  const wasCapped = reading.measuredAt.getTime() === reading.createdAt.getTime();
-  const offsetMs = measuredAt - reading.measuredAt;
-  return offsetMs === 0 || (wasCapped && offsetMs > 0 && offsetMs <= CLOCK_SKEW_TOLERANCE_MS);
+/** A retry from a fast clock carries the original `measuredAt`, which was capped at `createdAt`. */
+function isCappedRetry({ measuredAt, createdAt }, instants) {
+  const isWithinSkew = (instant) =>
+    instant > createdAt && instant - createdAt <= CLOCK_SKEW_TOLERANCE_MS;
+  return measuredAt.getTime() === createdAt.getTime() && instants.every(isWithinSkew);
 }
 
-export function hasSameValues(reading, values) {
+/** Returns true when a write of `values`, made at the client's `updatedAt`, changes nothing. */
+export function hasSameValues(reading, values, updatedAt) {
   return (
     values.valueC === reading.valueC &&
     values.method === reading.method &&
     values.note === reading.note &&
     values.symptoms.length === reading.symptoms.length &&
     values.symptoms.every((symptom) => reading.symptoms.includes(symptom)) &&
-    matchesMeasuredAt(reading, values.measuredAt)
+    (values.measuredAt.getTime() === reading.measuredAt.getTime() ||
+      isCappedRetry(reading, [values.measuredAt, updatedAt]))
   );
 }
 

@@ -75,7 +75,7 @@ export function createReadingWriteService({ repositories, runInTransaction, cloc
 
     const updatedAt = capUpdatedAt(input.updatedAt, now);
     const values = parseValues(input, reading);
-    if (hasSameValues(reading, values)) {
+    if (hasSameValues(reading, values, new Date(input.updatedAt))) {
       await transaction.readings.update(caller.orgId, id, { updatedAt });
       return;
     }

@@ -30,7 +30,10 @@ function createMessage({ report, organisation, recipient, rowCount, attachment }
   };
 }
 
-export function createReportJobHandler({ repositories, mailer }) {
+export function createReportJobHandler(
+  { repositories, mailer },
+  { maxAttachmentBytes = MAX_ATTACHMENT_BYTES } = {},
+) {
   /** Returns the requester while they are an active chief administrator. */
   async function findRecipient({ orgId, requestedById }) {
     const person = await repositories.people.findById(orgId, requestedById);
@@ -57,7 +60,7 @@ export function createReportJobHandler({ repositories, mailer }) {
   /** Writes and mails `report`, and returns the changes that record the outcome. */
   async function sendReport(report, organisation, directory) {
     const { attachment, rowCount } = await writeReport(report, organisation.timezone, directory);
-    if (attachment.byteCount > MAX_ATTACHMENT_BYTES) {
+    if (attachment.byteCount > maxAttachmentBytes) {
       return { status: 'failed', error: 'report_too_large' };
     }
     // Checked last, because the requester's role can change while a large file is written.
@@ -69,7 +72,8 @@ export function createReportJobHandler({ repositories, mailer }) {
   }
 
   return {
-    maxAttempts: 5,
+    // About 13 minutes of retries, because the requester is waiting for the outcome.
+    maxAttempts: 10,
 
     async run({ orgId, reportId }) {
       const organisation = await repositories.organisations.findById(orgId);
