@@ -71,6 +71,7 @@ paths:
   /auth/verify:
     get:
       operationId: verifyRegistration
+      x-eov-allow-unknown-query-parameters: true
       summary: Verify the address and create the organisation
       security: []
       parameters:
@@ -207,6 +208,7 @@ paths:
   /links/invitation:
     get:
       operationId: getInvitationPage
+      x-eov-allow-unknown-query-parameters: true
       summary: Invitation page
       security: []
       parameters:
@@ -234,6 +236,7 @@ paths:
   /links/password-reset:
     get:
       operationId: getPasswordResetPage
+      x-eov-allow-unknown-query-parameters: true
       summary: Password reset page
       security: []
       parameters:
@@ -260,6 +263,7 @@ paths:
   /privacy:
     get:
       operationId: getPrivacyPage
+      x-eov-allow-unknown-query-parameters: true
       summary: Privacy notice
       security: []
       responses:
@@ -268,6 +272,7 @@ paths:
   /account-deletion:
     get:
       operationId: getAccountDeletionPage
+      x-eov-allow-unknown-query-parameters: true
       summary: Account deletion page
       security: []
       responses:
@@ -286,6 +291,9 @@ paths:
               properties:
                 email: { type: string }
                 password: { type: string }
+                orgName:
+                  type: string
+                  description: The last chief administrator types it to delete the organisation.
       responses:
         '200': { $ref: '#/components/responses/Page' }
         default: { $ref: '#/components/responses/Page' }
@@ -335,7 +343,7 @@ paths:
                   invitedCount: { type: integer }
                   skippedCount:
                     type: integer
-                    description: People whose address is shared, has an account or is rate limited.
+                    description: People whose address is shared or has an account.
         default: { $ref: '#/components/responses/Error' }
   /invitations/preview:
     post:
@@ -440,7 +448,9 @@ paths:
     delete:
       operationId: deleteMe
       summary: Erase the caller's account
-      description: The last chief administrator is refused with last_chief_admin.
+      description:
+        The last chief administrator is refused with last_chief_admin. A personal organisation is
+        deleted with its owner.
       requestBody:
         required: true
         content:

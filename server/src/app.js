@@ -7,6 +7,7 @@ import { createAuthentication } from './auth/authentication.js';
 import { createErrorHandler, sendJsonError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createValidation, parseQuery } from './http/validation.js';
+import { addPageRoutes } from './pages/pageRoutes.js';
 import { createRouter } from './routes.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../public', import.meta.url));
@@ -49,7 +50,8 @@ export function createApp(dependencies) {
   app.use('/static', express.static(PUBLIC_DIRECTORY, { maxAge: '1h' }));
   app.use(createCommonHeaders(clock), createAuthentication(dependencies), createValidation(config));
   app.use(createRouter(dependencies));
-
+  // Not in the router, which an earlier error would skip along with the pages' error handlers.
+  addPageRoutes(app, dependencies);
   app.use(createErrorHandler(logger, sendJsonError));
   return app;
 }

@@ -25,6 +25,7 @@ export function createMemoryGroupRepository({ groups, groupAdmins, people }) {
     findById: (orgId, id) => list(orgId, { ids: [id] })[0],
     isDeleted: (orgId, id) => Boolean(findRow(groups, { orgId, id })?.deletedAt),
     insert: (group) => insertRows(groups, [group]),
+    insertMany: (records) => insertRows(groups, records),
     update: (orgId, id, changes) => updateRows(groups, { orgId, id }, changes),
 
     listAdministeredGroupIds(orgId, personId) {

@@ -51,6 +51,7 @@ export function createMemoryPersonRepository(tables) {
       return getRowsAfter(rows, getPersonSortKey, options);
     },
 
+    listAll: (orgId) => loadPeople(orgId, (row) => !row.erasedAt),
     listInvitable: (orgId) => loadPeople(orgId).filter(isInvitable),
     countInvitable: (orgId) => loadPeople(orgId).filter(isInvitable).length,
     countAll: (orgId) => filterRows(people, { orgId, erasedAt: null }).length,

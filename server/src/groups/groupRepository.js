@@ -8,8 +8,8 @@ const GROUP_COLUMNS = aliasColumns('person_groups', [
   'measurementWeekdays',
 ]);
 
-function toGroupRow({ measurementWeekdays, ...fields }) {
-  return toRow({ ...fields, measurementWeekdays: JSON.stringify(measurementWeekdays) });
+function serializeWeekdays({ measurementWeekdays, ...fields }) {
+  return { ...fields, measurementWeekdays: JSON.stringify(measurementWeekdays) };
 }
 
 /** Finders omit deleted groups, and return each group with `adminIds` and `admins`. */
@@ -57,8 +57,12 @@ export function createGroupRepository(database) {
       );
     },
 
-    insert: (group) => database('person_groups').insert(toGroupRow(group)),
-    update: (orgId, id, changes) => selectGroups(orgId).where({ id }).update(toGroupRow(changes)),
+    insert: (group) => database('person_groups').insert(toRow(serializeWeekdays(group))),
+    insertMany: (groups) => insertRecords(database, 'person_groups', groups.map(serializeWeekdays)),
+    update: (orgId, id, changes) =>
+      selectGroups(orgId)
+        .where({ id })
+        .update(toRow(serializeWeekdays(changes))),
 
     listAdministeredGroupIds(orgId, personId) {
       return database('group_admins').where(toRow({ orgId, personId })).pluck('group_id');

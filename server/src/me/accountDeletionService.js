@@ -1,7 +1,8 @@
 import { createCredentialChecker } from '../auth/credentialChecker.js';
+import { eraseOrganisation } from '../organisations/organisationErasure.js';
 import { runWithOrganisationLock } from '../organisations/organisationLock.js';
-import { createOrganisationService } from '../organisations/organisationService.js';
-import { assertNotLastChiefAdmin } from '../people/personRules.js';
+import { assertNameConfirmed } from '../organisations/organisationRules.js';
+import { assertNotLastChiefAdmin, isLastChiefAdmin } from '../people/personRules.js';
 
 /** The row stays, so that the person's readings remain in reports under this name. */
 const ERASED_FIELDS = {
@@ -14,43 +15,45 @@ const ERASED_FIELDS = {
   reminderTime: null,
 };
 
+async function erasePerson(transaction, { orgId, personId, email }, now) {
+  await assertNotLastChiefAdmin(transaction, { orgId, id: personId });
+  await transaction.people.update(orgId, personId, { ...ERASED_FIELDS, erasedAt: now });
+  await transaction.accounts.deleteByPerson(personId);
+  await transaction.groups.removeAdministrators(orgId, { personId });
+  await transaction.invitations.deleteByPerson(orgId, personId);
+  await transaction.registrations.deleteByEmail(email);
+  await transaction.itineraries.deleteByPerson(orgId, personId);
+  await transaction.readings.eraseNotes(orgId, personId);
+}
+
 export function createAccountDeletionService(dependencies) {
   const credentialChecker = createCredentialChecker(dependencies);
-  const organisationService = createOrganisationService(dependencies);
 
-  function eraseAccount({ orgId, personId, email }) {
-    return runWithOrganisationLock(dependencies, orgId, async (transaction) => {
-      await assertNotLastChiefAdmin(transaction, { orgId, id: personId });
-      const erasedAt = dependencies.clock.now();
-      await transaction.people.update(orgId, personId, { ...ERASED_FIELDS, erasedAt });
-      await transaction.accounts.deleteByPerson(personId);
-      await transaction.groups.removeAdministrators(orgId, { personId });
-      await transaction.invitations.deleteByPerson(orgId, personId);
-      await transaction.registrations.deleteByEmail(email);
-      await transaction.itineraries.deleteByPerson(orgId, personId);
-      await transaction.readings.eraseNotes(orgId, personId);
+  /**
+   * Erases `account`. The whole organisation goes with it when it is personal, or when its last
+   * chief administrator confirms that with `typedOrgName`.
+   */
+  function deleteAccount(account, typedOrgName) {
+    const { orgId, personId } = account;
+    return runWithOrganisationLock(dependencies, orgId, async (transaction, organisation) => {
+      const isRequested =
+        Boolean(typedOrgName) && (await isLastChiefAdmin(transaction, { orgId, id: personId }));
+      if (isRequested) assertNameConfirmed(organisation, typedOrgName);
+      const isOrganisationDeleted = isRequested || organisation.isPersonal;
+      const erase = isOrganisationDeleted ? eraseOrganisation : erasePerson;
+      await erase(transaction, account, dependencies.clock.now());
+      return { isOrganisationDeleted };
     });
   }
 
   return {
     async deleteOwnAccount(caller, attempt) {
-      await eraseAccount(await credentialChecker.checkCallerPassword(caller, attempt));
+      await deleteAccount(await credentialChecker.checkCallerPassword(caller, attempt));
     },
 
-    /**
-     * Deletes an account without a session, also a deactivated one. The last chief administrator
-     * passes `orgName` to delete the whole organisation instead.
-     */
+    /** Needs no session, so it also serves a deactivated person. */
     async deleteAccountByCredentials({ orgName, ...credentials }) {
-      const account = await credentialChecker.checkCredentials(credentials);
-      try {
-        await eraseAccount(account);
-        return { isOrganisationDeleted: false };
-      } catch (error) {
-        if (error.code !== 'last_chief_admin' || !orgName) throw error;
-        await organisationService.deleteOrganisation(account, orgName);
-        return { isOrganisationDeleted: true };
-      }
+      return deleteAccount(await credentialChecker.checkCredentials(credentials), orgName);
     },
   };
 }

@@ -33,9 +33,11 @@ export function createMeService(dependencies) {
   return {
     getMe,
 
-    async updateMe(caller, { name = caller.name, ...preferences }) {
-      const changes = { ...preferences, name: name.trim() };
-      await repositories.people.update(caller.orgId, caller.personId, changes);
+    async updateMe(caller, changes) {
+      if (Object.keys(changes).length > 0) {
+        const fields = { ...changes, name: changes.name?.trim() };
+        await repositories.people.update(caller.orgId, caller.personId, fields);
+      }
       return getMe(caller);
     },
 

@@ -1,12 +1,11 @@
 import { getLocalDate } from '../dates.js';
-import { enqueueJobs } from '../jobs/jobQueue.js';
+import { eraseOrganisation } from './organisationErasure.js';
 import { runWithOrganisationLock } from './organisationLock.js';
 import {
   assertNameConfirmed,
   assertValidThreshold,
   assertValidTimezone,
 } from './organisationRules.js';
-import { READING_DELETION_JOB } from './readingDeletionJob.js';
 
 export function createOrganisationService(dependencies) {
   const { clock } = dependencies;
@@ -31,9 +30,7 @@ export function createOrganisationService(dependencies) {
       return runWithOrganisationLock(dependencies, orgId, async (transaction, organisation) => {
         assertNameConfirmed(organisation, typedName);
         const { email } = await transaction.people.findById(orgId, personId);
-        await transaction.registrations.deleteByEmail(email);
-        await transaction.organisations.deleteById(orgId);
-        await enqueueJobs(transaction, READING_DELETION_JOB, [{ orgId }], clock.now());
+        await eraseOrganisation(transaction, { orgId, email }, clock.now());
       });
     },
   };

@@ -102,6 +102,8 @@ export function createPersonRepository(database) {
       return findByIds(orgId, await query.orderByRaw(SORT_KEY).limit(limit).pluck('people.id'));
     },
 
+    listAll: (orgId) => loadPeople(selectPeople(orgId).modify(joinAccount).whereNull('erased_at')),
+
     /** Active or invited people who have an email and no sign-in. */
     listInvitable: (orgId) => loadPeople(selectInvitable(orgId)),
     countInvitable: (orgId) => countRows(selectInvitable(orgId)),

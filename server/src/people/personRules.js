@@ -19,10 +19,14 @@ export async function assertReferenceNumberAvailable(transaction, { orgId, id, r
 }
 
 /** A chief administrator who is invited or has no sign-in cannot run the organisation. */
-export async function assertNotLastChiefAdmin(transaction, { orgId, id }) {
+export async function isLastChiefAdmin(transaction, { orgId, id }) {
   const chiefAdminIds = await transaction.people.listActiveChiefAdminIds(orgId);
-  if (chiefAdminIds.length === 1 && chiefAdminIds[0] === id) {
-    throw new ApiError('last_chief_admin', `Person ${id} is the last active chief administrator`);
+  return chiefAdminIds.length === 1 && chiefAdminIds[0] === id;
+}
+
+export async function assertNotLastChiefAdmin(transaction, person) {
+  if (await isLastChiefAdmin(transaction, person)) {
+    throw new ApiError('last_chief_admin', `Person ${person.id} is the last chief administrator`);
   }
 }
 
