@@ -8,8 +8,8 @@ import ScreenHeader from '../components/common/ScreenHeader';
 import SectionLabel from '../components/common/SectionLabel';
 import InfoList from '../components/settings/InfoList';
 import Banner from '../components/status/Banner';
+import { PRIVACY_SUMMARY } from '../data/accountText';
 import { MEDICAL_DISCLAIMER } from '../data/guidance';
-import { PRIVACY_SUMMARY } from '../data/privacySummary';
 import { useDeviceServices } from '../hooks/useDeviceServices';
 import { spacing } from '../theme/tokens';
 

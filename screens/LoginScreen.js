@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import AuthBackdrop from '../components/account/AuthBackdrop';
 import AuthHeading from '../components/account/AuthHeading';
 import ForgotPasswordLink from '../components/account/ForgotPasswordLink';
-import InvitationHint from '../components/account/InvitationHint';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Logo from '../components/common/Logo';
@@ -13,6 +12,7 @@ import Screen from '../components/common/Screen';
 import FormError from '../components/form/FormError';
 import TextField from '../components/form/TextField';
 import Banner from '../components/status/Banner';
+import { INVITATION_HINT } from '../data/accountText';
 import { useServerForm } from '../hooks/useServerForm';
 import { useLoginMutation } from '../store/endpoints/authApi';
 import { selectHasSessionExpired } from '../store/session/sessionSlice';
@@ -74,7 +74,9 @@ const LoginScreen = ({ navigation, route }) => {
           variant="tonal"
           onPress={() => navigation.navigate('Registration')}
         />
-        <InvitationHint />
+        <AppText variant="small" tone="secondary" align="center">
+          {INVITATION_HINT}
+        </AppText>
       </View>
     </Screen>
   );

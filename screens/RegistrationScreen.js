@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import CheckEmailView from '../components/account/CheckEmailView';
 import FormFooter from '../components/account/FormFooter';
-import InvitationHint from '../components/account/InvitationHint';
 import PrivacyNoticeLink from '../components/account/PrivacyNoticeLink';
 import RegistrationFields from '../components/account/RegistrationFields';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import DiscardGuard from '../components/form/DiscardGuard';
+import Banner from '../components/status/Banner';
+import { INVITATION_HINT } from '../data/accountText';
 import { useDeviceServices } from '../hooks/useDeviceServices';
 import { useServerForm } from '../hooks/useServerForm';
 import { useRequestRegistrationMutation } from '../store/endpoints/authApi';
@@ -42,7 +43,7 @@ const RegistrationScreen = () => {
     return (
       <CheckEmailView
         email={sentRequest.email}
-        message="Open the link to confirm your address, then sign in."
+        message="Open the link we sent to confirm your address. Then you can sign in."
         linkLifetime="24 hours"
         onResend={() => requestRegistration(sentRequest).unwrap()}
         onChangeEmail={() => setSentRequest(null)}
@@ -55,8 +56,8 @@ const RegistrationScreen = () => {
       header={<ScreenHeader title="Request registration" />}
       footer={<FormFooter form={form} label="Send request" />}
     >
+      <Banner icon="mail-outline" message={INVITATION_HINT} />
       <RegistrationFields form={form} />
-      <InvitationHint />
       <PrivacyNoticeLink />
       <DiscardGuard isDirty={form.isDirty} title="Discard this request?" />
     </Screen>

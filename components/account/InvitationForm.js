@@ -29,6 +29,7 @@ const InvitationForm = ({ invitation, onAccept }) => {
       {(guardedForm) => (
         <>
           <AuthHeading
+            icon="people"
             title={`Join ${invitation.orgName}`}
             message="Check your name and choose a password."
           />

@@ -26,7 +26,7 @@ const RegistrationFields = ({ form }) => {
         hint={
           isPersonal
             ? 'A private log. You can add other people later.'
-            : 'You will be its chief administrator, and invite everyone else.'
+            : 'You will be its first chief administrator.'
         }
       />
       {!isPersonal && (

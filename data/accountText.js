@@ -1,3 +1,6 @@
+export const INVITATION_HINT =
+  'Invited by your school or company? Use the link in your invitation email instead.';
+
 // The short form of the privacy notice that the server publishes at /privacy.
 export const PRIVACY_SUMMARY = [
   {
