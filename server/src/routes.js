@@ -23,6 +23,8 @@ import { createPasswordResetService } from './passwordResets/passwordResetServic
 import { addPersonRoutes } from './people/personRoutes.js';
 import { createPersonService } from './people/personService.js';
 import { createReadingQueryService } from './readings/readingQueryService.js';
+import { addImportRoutes } from './peopleImport/importRoutes.js';
+import { createImportService } from './peopleImport/importService.js';
 import { addReadingRoutes } from './readings/readingRoutes.js';
 import { createReadingWriteService } from './readings/readingWriteService.js';
 import { addRegistrationRoutes } from './registrations/registrationRoutes.js';
@@ -50,6 +52,7 @@ export function createRouter(dependencies) {
     createInvitationService(dependencies),
     createAcceptanceService(dependencies),
   );
+  addImportRoutes(router, createImportService(dependencies));
   addItineraryRoutes(router, createItineraryService(dependencies));
   addAnnouncementRoutes(router, createAnnouncementService(dependencies));
   addReadingRoutes(
