@@ -10,6 +10,7 @@ import Tappable from './Tappable';
 const Chip = ({
   label,
   icon,
+  iconTone,
   isSelected,
   isDropdown,
   role = 'button',
@@ -35,7 +36,7 @@ const Chip = ({
             : { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} tone={tone} />}
+        {icon && <Icon name={icon} size={16} tone={iconTone ?? tone} />}
         <AppText
           variant="small"
           tone={tone}
