@@ -20,3 +20,6 @@ export const serializeError = ({ code, message, field, status }) => ({
   field,
   status,
 });
+
+/** Whether the server refused a request because its record is gone or outside the caller's scope. */
+export const isAccessError = (error) => ['out_of_scope', 'not_found'].includes(error?.code);

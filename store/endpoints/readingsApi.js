@@ -1,4 +1,4 @@
-import { api, definePagedQuery } from '../api';
+import { api, defineFullListQuery, definePagedQuery } from '../api';
 
 const HISTORY_PAGE_SIZE = 100;
 
@@ -14,6 +14,10 @@ export const readingsApi = api.injectEndpoints({
     // Separate endpoints, because only the signed-in person's history is kept for offline use.
     getMyReadings: definePagedQuery(builder, personReadingsOptions),
     getPersonReadings: definePagedQuery(builder, personReadingsOptions),
+    getDeletedReadings: defineFullListQuery(builder, {
+      ...personReadingsOptions,
+      getParams: (personId) => ({ personId, deleted: true }),
+    }),
     /** @see {import('../../services/apiTypes').operations['getReading']} */
     getReading: builder.query({
       query: (id) => ({ url: `/readings/${id}` }),
@@ -23,6 +27,7 @@ export const readingsApi = api.injectEndpoints({
 });
 
 export const {
+  useGetDeletedReadingsQuery,
   useGetMyReadingsInfiniteQuery,
   useGetPersonReadingsInfiniteQuery,
   useGetReadingQuery,

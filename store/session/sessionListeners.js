@@ -1,9 +1,8 @@
 import { isRejectedWithValue } from '@reduxjs/toolkit';
 
+import { isAccessError } from '../../services/ApiError';
 import { api, TAG_TYPES } from '../api';
 import { selectMe, selectToday } from './sessionSlice';
-
-const ACCESS_ERROR_CODES = ['out_of_scope', 'not_found'];
 
 const hasLostAccess = (me, previousMe) => {
   const groupIds = me.administeredGroups.map((group) => group.id);
@@ -36,8 +35,7 @@ export const addSessionListeners = (startListening) => {
   );
 
   startListening({
-    predicate: (action) =>
-      isRejectedWithValue(action) && ACCESS_ERROR_CODES.includes(action.payload.code),
+    predicate: (action) => isRejectedWithValue(action) && isAccessError(action.payload),
     effect: ({ meta: { arg } }, { dispatch }) => {
       if (arg.type === 'query') {
         const removeData = { op: 'replace', path: [], value: undefined };
