@@ -1,5 +1,7 @@
 import HistoryScreen from '../../screens/HistoryScreen';
+import MemberDetailScreen from '../../screens/MemberDetailScreen';
+import ReadingDetailScreen from '../../screens/ReadingDetailScreen';
 
-export const historyScreens = { History: HistoryScreen };
+export const historyScreens = { History: HistoryScreen, ReadingDetail: ReadingDetailScreen };
 
-export const memberDetailScreens = {};
+export const memberDetailScreens = { MemberDetail: MemberDetailScreen };
