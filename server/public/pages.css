@@ -53,8 +53,7 @@ body {
   padding: clamp(24px, 7vh, 72px) 20px 24px;
   color: var(--text);
   font:
-    1rem/1.5 system-ui,
-    -apple-system,
+    1rem/1.5 -apple-system,
     'Segoe UI',
     Roboto,
     sans-serif;
@@ -143,8 +142,9 @@ dl {
 
 dl div {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 16px;
+  gap: 0 16px;
   padding: 6px 0;
 }
 

@@ -1,21 +1,26 @@
 import { cleanEnv, host, makeValidator, port, str } from 'envalid';
+import express from 'express';
 
 const MIN_JWT_SECRET_LENGTH = 32;
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'];
 
 /** Validates a URL without quoting it in the error, because it may contain a password. */
-function createUrlValidator(protocols) {
+function createUrlValidator(pattern, expectedForm) {
   return makeValidator((value) => {
-    if (!URL.canParse(value) || !protocols.includes(new URL(value).protocol)) {
-      throw new Error(`Expected a URL that starts with ${protocols.join('// or ')}//`);
+    if (!URL.canParse(value) || !pattern.test(value)) {
+      throw new Error(`Expected ${expectedForm}`);
     }
     return value;
   });
 }
 
-const mysqlUrl = createUrlValidator(['mysql:']);
-const smtpUrl = createUrlValidator(['smtp:', 'smtps:']);
-const httpUrl = createUrlValidator(['https:', 'http:']);
+const mysqlUrl = createUrlValidator(
+  /^mysql:\/\/[^/]+\/[^?]/,
+  'mysql://user:password@host/database',
+);
+const smtpUrl = createUrlValidator(/^smtps?:\/\/./, 'smtp://host:port or smtps://host:port');
+const httpUrl = createUrlValidator(/^https?:\/\//, 'an https:// or http:// URL');
+const linkPrefix = createUrlValidator(/\/$/, 'a URL that ends with a slash, such as thermoroll://');
 
 const secret = makeValidator((value) => {
   if (value.length < MIN_JWT_SECRET_LENGTH) {
@@ -31,17 +36,14 @@ const mailbox = makeValidator((value) => {
   return value;
 });
 
-const linkPrefix = makeValidator((value) => {
-  if (!URL.canParse(value) || !value.endsWith('/')) {
-    throw new Error('Expected a URL that ends with a slash, such as thermoroll://');
-  }
-  return value;
-});
-
 /** Parses the forms of Express's `trust proxy` setting: a hop count, a boolean or subnets. */
 const proxyTrust = makeValidator((value) => {
-  if (/^\d+$/.test(value)) return Number(value);
-  return ['true', 'false'].includes(value) ? value === 'true' : value;
+  if (/^(\d+|true|false)$/.test(value)) return JSON.parse(value);
+  try {
+    return express().set('trust proxy', value).get('trust proxy');
+  } catch {
+    throw new Error('Expected a hop count, true, false or a comma-separated list of subnets');
+  }
 });
 
 export function readDatabaseUrl(environment) {
