@@ -1,5 +1,4 @@
-import { useGetAnnouncementsInfiniteQuery } from '../store/endpoints/announcementsApi';
-import { usePagedItems } from './usePagedItems';
+import { useAnnouncements } from './useAnnouncements';
 
 export const useUnreadAnnouncementCount = () =>
-  usePagedItems(useGetAnnouncementsInfiniteQuery().data).filter(({ isRead }) => !isRead).length;
+  useAnnouncements().announcements.filter(({ isRead }) => !isRead).length;

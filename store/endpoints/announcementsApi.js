@@ -10,7 +10,27 @@ export const announcementsApi = api.injectEndpoints({
       ...listOptions,
       getParams: () => ({ status: 'draft' }),
     }),
+    /** @see {import('../../services/apiTypes').operations['getAnnouncement']} */
+    getAnnouncement: builder.query({
+      query: (id) => ({ url: `/announcements/${id}` }),
+      providesTags: ['Announcements'],
+    }),
+    /** @see {import('../../services/apiTypes').operations['saveAnnouncement']} */
+    saveAnnouncement: builder.mutation({
+      query: (data) => ({ method: 'post', url: '/announcements', data }),
+      invalidatesTags: ['Announcements'],
+    }),
+    /** @see {import('../../services/apiTypes').operations['deleteAnnouncement']} */
+    deleteAnnouncement: builder.mutation({
+      query: (id) => ({ method: 'delete', url: `/announcements/${id}` }),
+      invalidatesTags: ['Announcements'],
+    }),
   }),
 });
 
-export const { useGetAnnouncementsInfiniteQuery, useGetAnnouncementDraftsQuery } = announcementsApi;
+export const {
+  useGetAnnouncementsInfiniteQuery,
+  useGetAnnouncementDraftsQuery,
+  useGetAnnouncementQuery,
+  useDeleteAnnouncementMutation,
+} = announcementsApi;
