@@ -51,7 +51,7 @@ test('takes 30 people in shuffled order in 120 taps', async ({ server, openApp }
   const { page, people, listStoredValues } = await openClass({ server, openApp }, CLASS_SIZE);
   await page.setViewportSize({ width: 390, height: 1400 });
   const tapKeys = await startBatchEntry(page);
-  await getButton(page, 'Pick a name').click();
+  await getButton(page, 'Pick a name').first().click();
   // Every name is tapped where it was before the first reading.
   const boxes = [];
   for (const index of INDEXES) {

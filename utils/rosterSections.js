@@ -22,7 +22,7 @@ export const createRosterSections = (people, filter) => {
   }
   return [
     { key: 'unmeasured', items: filterByStatus(people, 'unmeasured', 'unknown') },
-    { key: 'notRequired', title: 'No reading today', items: filterByStatus(people, 'notRequired') },
+    { key: 'notRequired', title: 'Not due today', items: filterByStatus(people, 'notRequired') },
     { key: 'absent', title: 'Away', items: filterByStatus(people, 'absent') },
   ];
 };

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { searchPeople } from '../../utils/rosterSections';
@@ -60,14 +60,16 @@ const NameGrid = ({ state, roster, dispatch, onStartMode }) => {
   );
 
   const header = (
-    <>
-      <BatchEntryHeader
-        groupName={roster.groupName}
-        right={`${roster.counts.measuredCount} of ${roster.people.length}`}
-      />
+    <BatchEntryHeader
+      groupName={roster.groupName}
+      right={`${roster.counts.measuredCount} of ${roster.people.length}`}
+    />
+  );
+  const controls = (
+    <View style={styles.controls}>
       <SegmentedControl label="Order" options={MODE_OPTIONS} value="grid" onChange={onStartMode} />
       <SearchField placeholder="Search by name" value={searchText} onChangeText={setSearchText} />
-    </>
+    </View>
   );
   const footer = (
     <>
@@ -90,6 +92,7 @@ const NameGrid = ({ state, roster, dispatch, onStartMode }) => {
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        ListHeaderComponent={controls}
         ListEmptyComponent={NoMatchesState}
       />
     </Screen>
@@ -97,6 +100,7 @@ const NameGrid = ({ state, roster, dispatch, onStartMode }) => {
 };
 
 const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.gutter - spacing.xs, paddingVertical: spacing.xs },
 });
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '../../theme/tokens';
 import useAppTheme from '../../theme/useAppTheme';
@@ -8,6 +8,9 @@ import { formatDegrees } from '../../utils/temperature';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
+
+// Fits two lines, so that a name which wraps beside its value moves no other tile.
+const BASE_HEIGHT = 56;
 
 const getAppearance = (colors, { valueC, hasFever, isAbsent }) => {
   if (hasFever) return { fill: colors.dangerSolid, text: colors.onSolid };
@@ -19,6 +22,7 @@ const getAppearance = (colors, { valueC, hasFever, isAbsent }) => {
 /** One name of the grid. Its status props are primitives, so only a changed tile renders again. */
 const NameTile = ({ person, onSelect, ...status }) => {
   const { colors } = useAppTheme();
+  const minHeight = BASE_HEIGHT * useWindowDimensions().fontScale;
   const { fill, text, border = fill } = getAppearance(colors, status);
   const { valueC, hasFever, isAbsent } = status;
   const result = valueC === undefined ? isAbsent && 'Away' : formatDegrees(valueC);
@@ -29,10 +33,15 @@ const NameTile = ({ person, onSelect, ...status }) => {
         .filter(Boolean)
         .join(', ')}
       onPress={() => onSelect(person.id)}
-      style={[styles.tile, { backgroundColor: fill, borderColor: border }]}
+      style={[styles.tile, { minHeight, backgroundColor: fill, borderColor: border }]}
     >
       <View style={styles.name}>
-        <AppText variant="small" weight="medium" color={text} numberOfLines={2}>
+        <AppText
+          variant="small"
+          weight="medium"
+          color={text}
+          numberOfLines={person.hasNamesake ? 1 : 2}
+        >
           {person.name}
         </AppText>
         {person.hasNamesake && (
@@ -57,7 +66,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 56,
     margin: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -70,7 +70,7 @@ const PersonEntry = ({ state, roster, dispatch, onStartMode, onLeavePerson }) =>
       />
       <TemperatureDisplay input={input} classification={classification} />
       {!isShortWindow && methodSelector}
-      {isExpanded && (
+      {isExpanded && classification !== 'outOfRange' && (
         <ReadingDetailChips key={personId} details={details} onChange={handleDetailsChange} />
       )}
       <PersonEntryBanner

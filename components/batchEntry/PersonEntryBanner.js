@@ -30,7 +30,7 @@ const PersonEntryBanner = ({ state, onUndo, onRetry, onStartMode }) => {
     <Banner
       icon="flash"
       message="The third digit saves."
-      actionLabel={state.mode === 'sequential' ? 'Any order' : undefined}
+      actionLabel={state.mode === 'sequential' ? 'Pick a name' : undefined}
       onAction={() => onStartMode('grid')}
     />
   );

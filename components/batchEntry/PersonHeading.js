@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { spacing } from '../../theme/tokens';
 import { formatDistinctName, formatReferenceNumber } from '../../utils/rosterText';
 import { formatDegrees } from '../../utils/temperature';
 import { joinDetails } from '../../utils/text';
@@ -18,7 +19,7 @@ const PersonHeading = ({ person, nextPerson, latestReading }) => {
   );
 
   return (
-    <View>
+    <View style={!isShortWindow && styles.regular}>
       <AppText
         role="heading"
         variant={isShortWindow ? 'heading' : 'largeTitle'}
@@ -35,5 +36,9 @@ const PersonHeading = ({ person, nextPerson, latestReading }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  regular: { paddingTop: spacing.sm },
+});
 
 export default PersonHeading;

@@ -14,6 +14,7 @@ const GroupChip = ({ group, isSelected, onPress }) => {
       label={label}
       aria-label={hasHiddenFever ? `${label}, with a fever` : label}
       icon={hasHiddenFever ? 'flame' : undefined}
+      iconTone="danger"
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -26,7 +26,7 @@ const RosterOverview = ({ roster, filter, onFilterChange }) => {
         <Banner
           icon="calendar-outline"
           title="No check today"
-          message="Nobody is overdue or reminded. Readings still count."
+          message="Nobody is due. Readings still count."
         />
       )}
       {isMeasurementDay && isOutdated && (

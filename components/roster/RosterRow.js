@@ -39,11 +39,7 @@ const RosterRow = ({ person, isGroupShown, isPastDate, onEditAbsence }) => {
     isOverdue,
     isPastDate,
   });
-  const subtitle = joinDetails(
-    details,
-    isGroupShown && person.groupName,
-    person.hasNamesake && formatReferenceNumber(person),
-  );
+  const subtitle = joinDetails(details, isGroupShown && person.groupName);
 
   const handleFillIn = () =>
     navigation.navigate('RecordTemperature', person.id === viewer.id ? {} : { subject });
@@ -68,6 +64,13 @@ const RosterRow = ({ person, isGroupShown, isPastDate, onEditAbsence }) => {
   return (
     <ListRow
       title={person.name}
+      titleAccessory={
+        person.hasNamesake && (
+          <AppText variant="label" tone="secondary">
+            {formatReferenceNumber(person)}
+          </AppText>
+        )
+      }
       subtitle={
         <AppText variant="small" tone="secondary">
           {alert && <AppText tone="danger">{alert}</AppText>}

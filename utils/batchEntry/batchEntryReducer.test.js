@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRosterPerson, createRosterReading } from '../../test/rosterFactories';
 import { createBatchEntryState, reduceBatchEntry } from './batchEntryReducer';
