@@ -34,14 +34,17 @@ function listNetworkUrls() {
 }
 
 function printSummary(storageDescription) {
-  const rows = [
-    ['API', [`http://localhost:${PORT}`, ...listNetworkUrls()].join('  ')],
-    ['Mail inbox', `http://localhost:${INBOX_PORT}`],
-    ['Data', storageDescription],
-    ...DEMO_LOGINS.map(({ label, email, password }) => [label, `${email}  ${password}`]),
+  const lines = [
+    'Thermoroll development server',
+    `  API         ${[`http://localhost:${PORT}`, ...listNetworkUrls()].join('  ')}`,
+    `  Mail inbox  http://localhost:${INBOX_PORT}`,
+    `  Data        ${storageDescription}`,
+    'Test logins (email, password)',
+    ...DEMO_LOGINS.map(
+      ({ label, email, password }) => `  ${email.padEnd(34)}${password}  ${label}`,
+    ),
   ];
-  const lines = rows.map(([label, value]) => `  ${label.padEnd(22)}${value}`);
-  console.log(['', 'Thermoroll development server', ...lines, ''].join('\n'));
+  console.log(`\n${lines.join('\n')}\n`);
 }
 
 /** Seeds `storage` unless it already holds the demo, and serves it with a local mail inbox. */

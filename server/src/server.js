@@ -30,6 +30,11 @@ async function shutDown(signal) {
   await storage.close();
 }
 
+// Node would print the error unredacted, and a MySQL error includes its statement's values.
+process.on('uncaughtException', (error) => {
+  logger.fatal({ error }, 'Uncaught exception');
+  process.exit(1);
+});
 process.once('SIGTERM', shutDown);
 process.once('SIGINT', shutDown);
 

@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 import Handlebars from 'handlebars';
 
-/** Compiles the Handlebars file at `fileUrl`. Values are HTML-escaped unless `noEscape` is set. */
-export function compileTemplate(fileUrl, options) {
-  return Handlebars.compile(readFileSync(fileUrl, 'utf8'), options);
+const handlebars = Handlebars.create();
+
+// Handlebars escapes `=`, which a quoted attribute does not need and link rewriters mishandle.
+handlebars.registerHelper(
+  'escapeUrl',
+  (url) => new handlebars.SafeString(handlebars.escapeExpression(url).replaceAll('&#x3D;', '=')),
+);
+
+/** Compiles the Handlebars file at `fileUrl` into a function that HTML-escapes every value. */
+export function compileTemplate(fileUrl) {
+  return handlebars.compile(readFileSync(fileUrl, 'utf8'));
 }

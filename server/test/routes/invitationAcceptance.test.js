@@ -103,7 +103,7 @@ describe('the invitation page', () => {
     const { token } = await invite();
     await server.anonymous
       .get(PAGE_PATH, { token })
-      .expect(200, new RegExp(`thermoroll://invitation\\?token.+${token}`));
+      .expect(200, new RegExp(`thermoroll://invitation\\?token=${token}`));
   });
 
   it('leaves the link working after a mail scanner opened it', async () => {
