@@ -51,3 +51,10 @@ export const getDateRangeError = (startDate, endDate, maxDayCount) => {
   if (countDays(startDate, endDate) > maxDayCount) return `Choose ${maxDayCount} days or fewer.`;
   return null;
 };
+
+/** Adds the date range rules to an object schema, and reports a breach on its `endField`. */
+export const refineDateRange = (schema, { startField, endField, maxDayCount = Infinity }) =>
+  schema.superRefine((values, context) => {
+    const message = getDateRangeError(values[startField], values[endField], maxDayCount);
+    if (message) context.addIssue({ code: 'custom', path: [endField], message });
+  });

@@ -5,21 +5,19 @@ import { coversDate } from './dates';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
-  getDateRangeError,
+  refineDateRange,
 } from './fieldSchemas';
 
-export const itinerarySchema = z
-  .object({
+export const itinerarySchema = refineDateRange(
+  z.object({
     place: createRequiredTextSchema(MAX_PLACE_LENGTH, 'Enter a place.'),
     startDate: z.string(),
     endDate: z.string(),
     purpose: createOptionalTextSchema(MAX_PURPOSE_LENGTH),
     highRisk: z.boolean(),
-  })
-  .superRefine(({ startDate, endDate }, context) => {
-    const message = getDateRangeError(startDate, endDate, MAX_ITINERARY_DAYS);
-    if (message) context.addIssue({ code: 'custom', path: ['endDate'], message });
-  });
+  }),
+  { startField: 'startDate', endField: 'endDate', maxDayCount: MAX_ITINERARY_DAYS },
+);
 
 /** Splits itineraries into current and upcoming ones, soonest first, and past ones, latest first. */
 export const groupItineraries = (itineraries, today) => {
