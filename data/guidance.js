@@ -1,6 +1,7 @@
 // All bundled health guidance. Replace this file to follow another country's authority.
 
 export const GUIDANCE_AUTHORITY = 'US Centers for Disease Control and Prevention';
+export const GUIDANCE_AUTHORITY_ABBREVIATION = 'US CDC';
 
 export const FEVER_DEFINITION = { valueC: 38, label: 'What the CDC counts as a fever' };
 

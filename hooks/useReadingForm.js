@@ -16,7 +16,7 @@ import {
 import { useDeviceServices } from './useDeviceServices';
 import { useMe } from './useMe';
 
-/** The state of the record form. `onSaved(reading)` is called once the reading is on the phone. */
+/** The state of the record form. `onSaved(values)` is called once they are stored on the phone. */
 export const useReadingForm = ({ subject, editedReading, onSaved }) => {
   const dispatch = useDispatch();
   const { createId, haptics } = useDeviceServices();
@@ -71,7 +71,7 @@ export const useReadingForm = ({ subject, editedReading, onSaved }) => {
       );
       if (reading.isFever) haptics.playWarning();
       else haptics.playSuccess();
-      onSaved(reading);
+      onSaved(readingValues);
     } catch (saveError) {
       isSavingRef.current = false;
       haptics.playWarning();

@@ -13,6 +13,7 @@ import RecentDaysCard from '../components/home/RecentDaysCard';
 import RemindedBanner from '../components/home/RemindedBanner';
 import UnmeasuredHero from '../components/home/UnmeasuredHero';
 import SyncBanner from '../components/outbox/SyncBanner';
+import { GUIDANCE_AUTHORITY_ABBREVIATION } from '../data/guidance';
 import { useDayStatus } from '../hooks/useDayStatus';
 import { useMe } from '../hooks/useMe';
 import { useRefreshWhileVisible } from '../hooks/useRefreshWhileVisible';
@@ -78,7 +79,7 @@ const MemberHomeScreen = ({ navigation }) => {
         <ListRow
           leading={<IconTile icon="shield-checkmark" />}
           title="Fever guidance"
-          subtitle="When to stay home and when to get care, from the disease control authority."
+          subtitle={`When to stay home and when to get care, from the ${GUIDANCE_AUTHORITY_ABBREVIATION}.`}
           hasChevron
           onPress={() => navigation.navigate('Guidance')}
         />

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import Button from '../components/common/Button';
 import ScreenHeader from '../components/common/ScreenHeader';
 import useSnackbar from '../components/common/useSnackbar';
@@ -9,15 +11,15 @@ import TemperatureDisplay from '../components/entry/TemperatureDisplay';
 import TemperatureFeedback from '../components/entry/TemperatureFeedback';
 import DiscardGuard from '../components/form/DiscardGuard';
 import useDiscardGuard from '../components/form/useDiscardGuard';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useMe } from '../hooks/useMe';
 import { useReadingForm } from '../hooks/useReadingForm';
+import { getReadingSubject } from '../utils/readingDetails';
 import { formatTemperature } from '../utils/temperature';
 
 /** Returns the person measured, or null when that is the signed-in person. */
 const getProxySubject = ({ subject, editedReading }, personId) => {
-  const measuredPerson = editedReading
-    ? { ...editedReading, id: editedReading.personId, name: editedReading.personName }
-    : subject;
+  const measuredPerson = editedReading ? getReadingSubject(editedReading) : subject;
   return measuredPerson && measuredPerson.id !== personId ? measuredPerson : null;
 };
 
@@ -29,21 +31,22 @@ const getTitle = (editedReading, proxySubject) => {
 const RecordTemperatureScreen = ({ navigation, route }) => {
   const { subject, editedReading } = route.params ?? {};
   const proxySubject = getProxySubject({ subject, editedReading }, useMe().person.id);
+  const isShortWindow = useIsShortWindow();
   const guard = useDiscardGuard();
   const { showSnackbar } = useSnackbar();
 
-  const handleSaved = ({ valueC }) => {
+  const handleSaved = ({ valueC, measuredAt }) => {
     const isOpenedFromTabs = navigation.getState().routes.at(-2)?.name === 'Tabs';
+    const shouldOpenHome = isOpenedFromTabs && !proxySubject && !editedReading;
+    const message = `Saved ${formatTemperature(valueC)}${proxySubject ? ` for ${proxySubject.name}` : ''}`;
+
     guard.allowLeave();
-    // Home is where a person's own fever shows its advice.
-    if (isOpenedFromTabs && !proxySubject && !editedReading) {
-      navigation.popTo('Tabs', { screen: 'Home' });
-    } else {
-      navigation.goBack();
-    }
-    showSnackbar(
-      `Saved ${formatTemperature(valueC)}${proxySubject ? ` for ${proxySubject.name}` : ''}`,
-    );
+    if (shouldOpenHome) navigation.popTo('Tabs', { screen: 'Home' });
+    else navigation.goBack();
+
+    // Home shows the latest reading itself, and a snackbar would cover its fever advice.
+    if (shouldOpenHome && measuredAt === null) AccessibilityInfo.announceForAccessibility(message);
+    else showSnackbar(message);
   };
 
   const form = useReadingForm({ subject, editedReading, onSaved: handleSaved });
@@ -58,7 +61,7 @@ const RecordTemperatureScreen = ({ navigation, route }) => {
         </>
       }
       onKeyPress={form.pressKey}
-      actions={<Button label="Save" onPress={form.save} />}
+      actions={<Button label="Save" isSmall={isShortWindow} onPress={form.save} />}
     >
       <TemperatureDisplay
         input={values.input}

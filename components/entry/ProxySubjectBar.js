@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { radius, spacing } from '../../theme/tokens';
 import useAppTheme from '../../theme/useAppTheme';
 import { formatReferenceNumber } from '../../utils/rosterText';
@@ -10,7 +11,8 @@ import Icon from '../common/Icon';
 /** Names the person whom a proxy reading is for. */
 const ProxySubjectBar = ({ subject }) => {
   const { colors } = useAppTheme();
-  const details = joinDetails(formatReferenceNumber(subject), subject.groupName);
+  const isShortWindow = useIsShortWindow();
+  const details = joinDetails(formatReferenceNumber(subject), !isShortWindow && subject.groupName);
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.tonal }]}>

@@ -9,11 +9,11 @@ import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 
 const TONES = { fever: 'danger', outOfRange: 'danger', low: 'warning' };
-const PLACEHOLDER = '––.–';
+const PLACEHOLDER = '__._';
 
 const getPlaceholder = (input) => {
   if (isInputComplete(input)) return '';
-  return parseInput(input) === null ? PLACEHOLDER.slice(input.length) : '–';
+  return parseInput(input) === null ? PLACEHOLDER.slice(input.length) : '_';
 };
 
 /**
@@ -43,7 +43,12 @@ const TemperatureDisplay = ({ input, classification, onStep }) => {
       >
         <AppText variant={variant} tone={TONES[classification]} isTabular allowFontScaling={false}>
           {input}
-          <AppText color={colors.fieldBorder} weight="regular" allowFontScaling={false}>
+          <AppText
+            color={colors.fieldBorder}
+            weight="regular"
+            allowFontScaling={false}
+            style={styles.placeholder}
+          >
             {getPlaceholder(input)}
           </AppText>
         </AppText>
@@ -57,6 +62,7 @@ const TemperatureDisplay = ({ input, classification, onStep }) => {
 };
 
 const styles = StyleSheet.create({
+  placeholder: { letterSpacing: 3 },
   display: { flexDirection: 'row', alignItems: 'center' },
   value: {
     flex: 1,

@@ -32,6 +32,7 @@ const LatestReadingCard = ({ status, onOpenReading, onRecord }) => {
   const earlierFever = highestFeverReading?.valueC > reading.valueC ? highestFeverReading : null;
   const time = getLocalTime(reading.measuredAt, timezone);
   const details = joinDetails(
+    METHOD_LABELS[reading.method],
     formatSymptomSummary(reading.symptoms),
     formatProxyLabel(reading, person.id),
   );
@@ -40,7 +41,7 @@ const LatestReadingCard = ({ status, onOpenReading, onRecord }) => {
     <Card style={styles.card}>
       <View style={[styles.line, styles.heading]}>
         <AppText variant="small" tone="secondary">
-          {joinDetails(`Measured today, ${time}`, METHOD_LABELS[reading.method])}
+          {`Measured today, ${time}`}
         </AppText>
         <RecordSyncPill record={reading} />
       </View>
@@ -60,13 +61,11 @@ const LatestReadingCard = ({ status, onOpenReading, onRecord }) => {
         </View>
         <Icon name="chevron-forward" size={18} tone="secondary" />
       </Tappable>
-      {Boolean(details) && (
-        <AppText variant="small" tone="secondary">
-          {details}
-        </AppText>
-      )}
+      <AppText variant="small" tone="secondary">
+        {details}
+      </AppText>
       {earlierFever && (
-        <View style={styles.line}>
+        <View style={[styles.line, styles.earlierFever]}>
           <FeverPill label="Fever earlier" />
           <AppText variant="small" tone="danger" weight="medium">
             {formatValueAndTime(earlierFever, timezone)}
@@ -89,6 +88,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   heading: { justifyContent: 'space-between', minHeight: 22, columnGap: spacing.xs },
   valueRow: { flexDirection: 'row', alignItems: 'center' },
+  earlierFever: { marginTop: spacing.xs },
   flexible: { flex: 1 },
   button: { marginTop: spacing.md },
 });

@@ -8,8 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { selectClockOffsetMs, selectIsOnline } from '../../store/deviceSlice';
 import { selectUnsentEntries } from '../../store/outbox/outboxSlice';
 import { spacing } from '../../theme/tokens';
-import { formatInlineDate } from '../../utils/dateFormat';
-import { splitInstant } from '../../utils/readingForm';
+import { formatInlineInstant } from '../../utils/readingDetails';
 import { formatCount } from '../../utils/text';
 import Banner from '../status/Banner';
 
@@ -17,11 +16,6 @@ import Banner from '../status/Banner';
 const PENDING_DELAY_MS = 3_000;
 
 const formatEntryCount = (count) => formatCount(count, 'entry', 'entries');
-
-const formatLastUpdate = (instant, today, timezone) => {
-  const { date, time } = splitInstant(instant, timezone);
-  return `Last updated ${formatInlineDate(date, today)} at ${time}`;
-};
 
 /** Reports being offline and unsent entries. `updatedAtMs` is a query's fulfilledTimeStamp. */
 const SyncBanner = ({ updatedAtMs }) => {
@@ -40,9 +34,11 @@ const SyncBanner = ({ updatedAtMs }) => {
   if (!hasWarning && rejectedCount === 0) return null;
 
   const handleOpen = () => navigation.navigate('Unsent');
-  const waitingText = hasPending && `${formatEntryCount(pendingCount)} waiting to send`;
-  const offlineTitle = hasPending ? `Offline · ${waitingText}` : 'You’re offline';
-  const lastUpdate = updatedAtMs && formatLastUpdate(updatedAtMs + clockOffsetMs, today, timezone);
+  const waitingText = `${formatEntryCount(pendingCount)} waiting to send`;
+  const offlineTitle = hasPending ? `Offline · ${pendingCount} unsent` : 'You’re offline';
+  const lastUpdate =
+    updatedAtMs &&
+    `Updated ${formatInlineInstant(updatedAtMs + clockOffsetMs, { today, timezone })}`;
 
   return (
     <View style={styles.banners}>
