@@ -35,12 +35,13 @@ export const useMember = (subject) => {
   const rosterPerson = roster?.people.find(({ id }) => id === person.id);
   const absence = useAbsence(person.id, personQuery.currentData, rosterPerson);
 
-  const hasHistory = history.query.currentData !== undefined;
+  // After a failed refresh, the cached history may be from an earlier day.
+  const isHistoryCurrent = history.query.currentData !== undefined && !history.query.error;
   const todayReadings =
-    !hasHistory && rosterPerson
+    !isHistoryCurrent && rosterPerson
       ? rosterPerson.readings
       : history.countedReadings.filter(({ localDate }) => localDate === today);
-  const isKnown = hasHistory || (rosterPerson !== undefined && !roster.isOutdated);
+  const isKnown = isHistoryCurrent || (rosterPerson !== undefined && !roster.isOutdated);
 
   return {
     person,

@@ -37,7 +37,7 @@ const HistoryScreen = ({ navigation }) => {
         header={
           <>
             <SyncBanner updatedAtMs={query.fulfilledTimeStamp} />
-            {(readings.length > 0 || pageStatus === 'loading') && (
+            {(countedReadings.length > 0 || pageStatus === 'loading') && (
               <TemperatureChartCard readings={countedReadings} pageStatus={pageStatus} />
             )}
             {readings.length > 0 && <TimezoneNote />}

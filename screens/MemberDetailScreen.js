@@ -58,7 +58,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
   }
 
   const handleRefresh = () => {
-    dispatch(api.util.invalidateTags(['People', 'Itineraries', 'Roster', 'Reading']));
+    dispatch(api.util.invalidateTags(['People', 'Itineraries', 'Reading']));
     return Promise.all([query.refetch(), deletedQuery.refetch()]);
   };
 
@@ -98,7 +98,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
         header={
           <>
             <MemberOverview person={person} day={day} isActive={isActive} isLoading={isLoading} />
-            {(isLoading || readings.length > 0) && (
+            {(isLoading || countedReadings.length > 0) && (
               <TemperatureChartCard readings={countedReadings} pageStatus={pageStatus} />
             )}
             {!isFailed && <RecentItineraries personId={person.id} />}

@@ -1,6 +1,7 @@
 import { useReadingContext } from '../../hooks/useReadingContext';
 import { useGetReadingQuery } from '../../store/endpoints/readingsApi';
 import { summariseRevisions } from '../../utils/readingRevisions';
+import AppText from '../common/AppText';
 import ReadingRow from '../readings/ReadingRow';
 
 /** An edited or deleted reading. Lists omit revisions, so the row fetches who changed what. */
@@ -10,11 +11,11 @@ const ChangedReadingRow = ({ reading }) => {
   const hasRevisions = currentData?.revisions.length > 0;
 
   return (
-    <ReadingRow
-      reading={reading}
-      isDateShown
-      details={hasRevisions ? summariseRevisions(currentData, context) : undefined}
-    />
+    <ReadingRow reading={reading} isDateShown>
+      {hasRevisions && (
+        <AppText variant="small">{summariseRevisions(currentData, context)}</AppText>
+      )}
+    </ReadingRow>
   );
 };
 

@@ -13,13 +13,14 @@ import Pill from '../status/Pill';
 import RecordSyncPill from '../status/RecordSyncPill';
 import ReadingValueTitle from './ReadingValueTitle';
 
-/** One reading of a person's history. `details` replaces what follows its time. */
-const ReadingRow = ({ reading, isDateShown, details }) => {
+/** One reading of a person's history. `children` go under its details. */
+const ReadingRow = ({ reading, isDateShown, children }) => {
   const navigation = useNavigation();
   const { today, timezone, viewerId } = useReadingContext();
   const time = getLocalTime(reading.measuredAt, timezone);
 
-  const recordedDetails = joinDetails(
+  const subtitle = joinDetails(
+    isDateShown ? `${formatRelativeDate(reading.localDate, today)} ${time}` : time,
     formatProxyLabel(reading, viewerId) ?? METHOD_LABELS[reading.method],
     formatSymptomSummary(reading.symptoms),
     reading.note && 'Note',
@@ -36,13 +37,12 @@ const ReadingRow = ({ reading, isDateShown, details }) => {
           <RecordSyncPill record={reading} />
         </>
       }
-      subtitle={joinDetails(
-        isDateShown ? `${formatRelativeDate(reading.localDate, today)} ${time}` : time,
-        details ?? recordedDetails,
-      )}
+      subtitle={subtitle}
       hasChevron
       onPress={() => navigation.navigate('ReadingDetail', { readingId: reading.id, reading })}
-    />
+    >
+      {children}
+    </ListRow>
   );
 };
 

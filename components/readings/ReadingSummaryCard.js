@@ -24,15 +24,11 @@ const ReadingSummaryCard = ({ reading }) => {
   const { today, timezone } = useReadingContext();
   const timezoneName = useTimezoneName();
   const { valueC, isFever, deleted, localDate, measuredAt } = reading;
+  const valueTone = isFever ? 'danger' : 'default';
 
   return (
     <Card style={styles.card}>
-      <AppText
-        variant="display"
-        isTabular
-        tone={isFever ? 'danger' : 'default'}
-        style={deleted && styles.deleted}
-      >
+      <AppText variant="display" isTabular tone={deleted ? 'secondary' : valueTone}>
         {valueC.toFixed(1)}
         <AppText variant="title" tone="secondary" weight="medium">
           {' °C'}
@@ -52,7 +48,6 @@ const ReadingSummaryCard = ({ reading }) => {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.gutter },
-  deleted: { textDecorationLine: 'line-through' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });
 

@@ -1,0 +1,165 @@
+import { captureScreen } from '../support/captureScreen';
+import { setOnline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import {
+  getChart,
+  getPastInstant,
+  getReadingRow,
+  openHistory,
+  openMember,
+  patchReading,
+} from '../support/history';
+import { delayRequests, failRequests } from '../support/network';
+import { getButton, getHeading } from '../support/roster';
+
+// From yesterday backwards; null is a missed day.
+const DAILY_VALUES = [
+  ...[36.4, 36.7, null, 36.4, 36.5, 36.6, 36.3, 36.5, 36.4, 36.6, 36.5, 36.7, 37.0, 37.6, 38.3],
+  ...[37.9, 37.2, 36.8, 36.5, 36.6, 36.4, 36.5, 36.7, null, 36.5, 36.6, 36.3, 36.5, 36.4],
+];
+
+const pastReadings = DAILY_VALUES.map((valueC, index) => ({
+  person: 'tom',
+  valueC,
+  method: 'ear',
+  measuredAt: getPastInstant(index + 1, index),
+})).filter(({ valueC }) => valueC !== null);
+
+const feverReading = {
+  person: 'tom',
+  valueC: 38.1,
+  method: 'ear',
+  symptoms: ['cough', 'soreThroat'],
+  note: 'Felt shivery on the bus. Waiting in the office to be collected.',
+};
+
+const createSchool = (server, content) =>
+  server.createOrganisation({
+    groups: { a: { name: 'Class 7B', dailyDeadline: '07:30' }, b: {} },
+    people: {
+      admin: { name: 'Daniel Okafor', role: 'groupAdmin', group: 'a' },
+      tom: { name: 'Tom Nguyen', group: 'a' },
+      long: {
+        name: 'Maximiliana Featherstonehaugh-Cholmondeley',
+        group: 'a',
+        referenceNumber: '00417',
+      },
+    },
+    ...content,
+  });
+
+const goBack = (page) => getButton(page, 'Back').click();
+
+test('My history and own readings', async ({ server, openApp }) => {
+  const proxyReading = {
+    person: 'tom',
+    enteredBy: 'admin',
+    valueC: 36.2,
+    measuredAt: getPastInstant(1, 40),
+  };
+  const { people } = await createSchool(server, {
+    readings: [feverReading, proxyReading, ...pastReadings],
+  });
+  const page = await openApp(people.tom);
+  await openHistory(page);
+  await expect(getChart(page)).toBeVisible();
+  await captureScreen(page, 'history');
+
+  await getChart(page).click();
+  await setOnline(page, false);
+  await expect(page.getByText('You’re offline').last()).toBeVisible();
+  await captureScreen(page, 'history-offline-selected');
+  await setOnline(page, true);
+
+  await getReadingRow(page, '38.1').click();
+  await expect(getButton(page, 'Edit')).toBeVisible();
+  await captureScreen(page, 'reading-own');
+
+  await goBack(page);
+  await getReadingRow(page, '36.2').click();
+  await expect(page.getByText(/^Only the person who entered/)).toBeVisible();
+  await captureScreen(page, 'reading-proxy');
+});
+
+test('empty history and a refused edit', async ({ server, openApp }) => {
+  const { people } = await createSchool(server);
+  const page = await openApp(people.tom);
+  await openHistory(page);
+  await expect(getHeading(page, 'No readings yet')).toBeVisible();
+  await captureScreen(page, 'history-empty');
+
+  await failRequests(page, 'POST /readings', { status: 422, code: 'measured_at_in_future' });
+  await getButton(page, 'Record temperature').click();
+  for (const name of ['3', '6', '5', 'Save']) await getButton(page, name).click();
+  await openHistory(page);
+  await expect(getReadingRow(page, '36.5')).toContainText('Not saved');
+  await captureScreen(page, 'history-not-saved');
+
+  await getReadingRow(page, '36.5').click();
+  await expect(getHeading(page, 'Reading')).toBeVisible();
+  await captureScreen(page, 'reading-not-saved');
+});
+
+test('member detail with revisions', async ({ server, openApp }) => {
+  const { people, readings } = await createSchool(server, {
+    readings: [
+      { person: 'tom', valueC: 38.6, measuredAt: getPastInstant(0, 30) },
+      { person: 'tom', valueC: 38.4, measuredAt: getPastInstant(0, 20), symptoms: ['chills'] },
+      feverReading,
+      ...pastReadings,
+    ],
+    itineraries: [
+      { person: 'tom', place: 'Swimming gala', purpose: 'Competition', highRisk: true },
+    ],
+  });
+  await server.as(people.tom).delete(`/readings/${readings[0].id}`);
+  await patchReading(server, people.tom, readings[1], { valueC: 36.9, symptoms: [] });
+  const page = await openApp(people.admin);
+  await openMember(page, 'Fever', 'Tom Nguyen');
+  await expect(getReadingRow(page, '38.6')).toContainText('Deleted by');
+  await captureScreen(page, 'member-detail');
+
+  await getReadingRow(page, '38.1').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'member-detail-changes');
+
+  await getReadingRow(page, '36.9').first().click();
+  await expect(getHeading(page, 'Changes')).toBeVisible();
+  await captureScreen(page, 'reading-edited');
+
+  await goBack(page);
+  await getReadingRow(page, '38.6').click();
+  await expect(getHeading(page, 'Changes')).toBeVisible();
+  await captureScreen(page, 'reading-deleted');
+});
+
+test('member detail states', async ({ server, openApp }) => {
+  const { people, groups } = await createSchool(server, {
+    absences: [{ person: 'tom', endDate: '2026-03-13' }],
+  });
+  const page = await openApp(people.admin);
+  const releaseRequests = await delayRequests(page, 'GET /readings');
+  await openMember(page, 'Not measured', people.long.name);
+  await expect(getHeading(page, 'Last 30 days')).toBeVisible();
+  await captureScreen(page, 'member-detail-loading');
+
+  releaseRequests();
+  await expect(getHeading(page, 'No readings yet')).toBeVisible();
+  await captureScreen(page, 'member-detail-empty');
+
+  await goBack(page);
+  await setOnline(page, false);
+  await openMember(page, 'Not measured', 'Tom Nguyen');
+  await expect(page.getByText(/full history needs a connection/)).toBeVisible();
+  await captureScreen(page, 'member-detail-offline');
+
+  await server.as(people.chief).patch(`/people/${people.tom.id}`, { status: 'deactivated' });
+  await setOnline(page, true);
+  await expect(page.getByText('Deactivated')).toBeVisible();
+  await captureScreen(page, 'member-detail-deactivated');
+
+  await setOnline(page, false);
+  await server.as(people.chief).patch(`/people/${people.tom.id}`, { groupId: groups.b.id });
+  await setOnline(page, true);
+  await expect(getHeading(page, 'No longer available to you')).toBeVisible();
+  await captureScreen(page, 'member-detail-out-of-scope');
+});
