@@ -17,9 +17,9 @@ export function parseOptionalCell(cell) {
   return cell === '' || EMPTY_PLACEHOLDER.test(cell) ? null : cell;
 }
 
-/** Removes the notations that make a spreadsheet keep leading zeros: `="00417"` and `'00417`. */
+/** Removes the notations that exports add to a number: `="00417"`, `'00417` and `417.0`. */
 export function parseReferenceNumber(cell) {
-  return parseOptionalCell(cell.replace(/^="(.*)"$|^'(.*)$/, '$1$2'));
+  return parseOptionalCell(cell.replace(/^="(.*)"$|^'(.*)$|^(\d+)\.0$/, '$1$2$3'));
 }
 
 /** Returns the lower-case address in `cell`, which may be a link or `Name <address>`. */

@@ -4,11 +4,18 @@ import { matchColumns, matchRole } from './importVocabulary.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 const MAX_ROW_COUNT = 10_000;
-const TOTAL_ROW = /^(grand |sub ?)?totals?( (pupils|students|people|staff|employees))?[ :\d]*$/i;
+const BLANK_OR_DIVIDER_ROW = /^[ `=_*-]*$/;
+const TOTAL_ROW = /^(grand |sub ?)?totals?( (pupils|students|people|staff|employees))?[ :.,\d]*$/i;
 
 /** Orders headers by the number of known titles, then by the number of cells. */
 export function compareHeaders(first, second) {
   return second.fieldCount - first.fieldCount || second.cells.length - first.cells.length;
+}
+
+function hasNameTitle({ cells, columns, fieldCount }) {
+  // "Pupil" alone, after other cells, is a role in a list without a header.
+  const isRoleCell = fieldCount === 1 && columns.name > 0 && matchRole(cells[columns.name]);
+  return !isRoleCell && ['name', 'firstName', 'lastName'].some((field) => field in columns);
 }
 
 /** Returns the first row of `table` with the most known titles, a name among them, or undefined. */
@@ -20,7 +27,7 @@ export function findHeader(table) {
       const columns = matchColumns(cells);
       return { rowIndex, cells, columns, fieldCount: Object.keys(columns).length };
     })
-    .filter(({ columns }) => ['name', 'firstName', 'lastName'].some((field) => field in columns))
+    .filter(hasNameTitle)
     .sort(compareHeaders)[0];
 }
 
@@ -46,13 +53,13 @@ function parseRow(cells, header) {
   };
 }
 
-/** Returns false for a blank row, a total, and the header repeated on a later page. */
+/** Returns false for a blank row, a divider, a total, and the header repeated on a later page. */
 function isPersonRow(cells, header) {
   const rowText = cells.filter(Boolean).join(' ');
   const isRepeatedHeader = Object.values(header.columns).every(
     (columnIndex) => cells[columnIndex] === header.cells[columnIndex],
   );
-  return rowText !== '' && !TOTAL_ROW.test(rowText) && !isRepeatedHeader;
+  return !BLANK_OR_DIVIDER_ROW.test(rowText) && !TOTAL_ROW.test(rowText) && !isRepeatedHeader;
 }
 
 /** Returns the people listed below `header`. `role` is undefined when its word is unknown. */

@@ -5,7 +5,7 @@ export const getGroupKey = (groupName) => foldCaseAndAccents(cleanCell(groupName
 export const getReferenceKey = ({ referenceNumber }) =>
   referenceNumber && foldCaseAndAccents(referenceNumber);
 
-const getNameKey = ({ name }) => cleanCell(name).toLowerCase();
+const getNameKey = ({ name }) => cleanCell(name).toLowerCase().replaceAll('’', "'");
 const getEmailKey = ({ email }) => email;
 export const getEmailAndNameKey = (record) =>
   record.email && `${record.email}\n${getNameKey(record)}`;

@@ -31,7 +31,7 @@ async function readWorkbook(bytes) {
 }
 
 function readDelimitedText(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Error('The content is binary');
 
   // The header decides the delimiter: title rows mislead a guess based on field counts.

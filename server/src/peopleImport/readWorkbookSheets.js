@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { convertBinary } from '@borgar/xlsx-convert';
 import yauzl from 'yauzl';
 import { ApiError } from '../errors.js';
@@ -7,10 +8,14 @@ const MAX_UNZIPPED_BYTE_COUNT = 5 * 1024 * 1024;
 async function assertUnzippedSize(bytes) {
   const archive = await yauzl.fromBufferPromise(bytes);
   let byteCount = 0;
-  for await (const entry of archive.eachEntry()) byteCount += entry.uncompressedSize;
-  if (byteCount > MAX_UNZIPPED_BYTE_COUNT) {
-    const message = `The workbook unzips to ${byteCount} bytes; the limit is ${MAX_UNZIPPED_BYTE_COUNT}`;
-    throw new ApiError('payload_too_large', message);
+  for await (const entry of archive.eachEntry()) {
+    byteCount += entry.uncompressedSize;
+    if (byteCount > MAX_UNZIPPED_BYTE_COUNT) {
+      const message = `The workbook unzips to more than ${MAX_UNZIPPED_BYTE_COUNT} bytes`;
+      throw new ApiError('payload_too_large', message);
+    }
+    // Reading fails as soon as the entry exceeds the size that it declares.
+    await buffer(await archive.openReadStreamPromise(entry));
   }
 }
 

@@ -107,6 +107,12 @@ describe('existing people', () => {
     expect(getOutcomes([row], { people: [person] })).toEqual([action]);
   });
 
+  it('matches a name whatever the style of its apostrophe', () => {
+    expect(getOutcomes([{ name: 'Zoë O’Neill' }], { people: [{ name: "Zoë O'Neill" }] })).toEqual([
+      'skip',
+    ]);
+  });
+
   it('flags a row that fits two people', () => {
     const people = [{ referenceNumber: '1' }, { referenceNumber: '2' }];
 
