@@ -45,6 +45,19 @@ describe('a link that starts the app', () => {
     expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
   });
 
+  it('stays open when the stored session turns out to have ended', async () => {
+    const { people } = await server.createOrganisation({ people: { mei: {} } });
+    const { device, restartApp } = await renderApp(server, { person: people.mei });
+    await screen.findByText('Hello, Mei');
+    await server.as(people.chief).patch(`/people/${people.mei.id}`, { status: 'deactivated' });
+    device.initialUrl = await createInvitationLink();
+
+    restartApp();
+
+    await screen.findByText(/Your sign-in has ended/, { includeHiddenElements: true });
+    expect(await screen.findByText('Join Hillside Academy')).toBeOnTheScreen();
+  });
+
   it('opens registration after the signed-in person agrees to sign out', async () => {
     await renderApp(server, { person: await createMember(), initialUrl: 'thermoroll://register' });
 

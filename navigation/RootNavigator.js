@@ -21,7 +21,7 @@ const RootNavigator = () => {
   const sessionStatus = useSelector(selectSessionStatus);
   const me = useSelector(selectMe);
   const today = useSelector(selectToday);
-  const { link, clearLink } = usePendingLink();
+  const { link, clearLink } = usePendingLink(navigationRef);
   useHideSplashScreen(sessionStatus !== 'restoring');
 
   if (sessionStatus === 'restoring') return null;
