@@ -1,1 +1,7 @@
-export const recordsScreens = {};
+import ExportReportScreen from '../../screens/ExportReportScreen';
+import OrganisationRosterScreen from '../../screens/OrganisationRosterScreen';
+
+export const recordsScreens = {
+  OrganisationRoster: OrganisationRosterScreen,
+  ExportReport: ExportReportScreen,
+};
