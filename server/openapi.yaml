@@ -1360,6 +1360,8 @@ components:
       schema: { type: boolean }
     search:
       name: search
+      # Clients encode a space as a plus sign and leave apostrophes as they are.
+      allowReserved: true
       in: query
       description: Part of a name or reference number; for people, also of an email.
       schema: { type: string, maxLength: 100 }

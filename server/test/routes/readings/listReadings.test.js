@@ -51,6 +51,15 @@ describe('GET /readings filters', () => {
     expect(await listValues(people.chief, query)).toEqual(expectedValues);
   });
 
+  it('accepts a search with a plus sign for a space and a bare apostrophe', async () => {
+    const { people } = await createSchool(server, { people: { mei: { name: "Mei O'Neill" } } });
+    await recordReading(server, people.mei);
+
+    const { body } = await server.as(people.chief).get("/readings?search=mei+o'neill").expect(200);
+
+    expect(body.items).toHaveLength(1);
+  });
+
   it('filters by the group at the time of entry', async () => {
     const { people, groups } = await createSchoolWithReadings();
     await updatePerson(server, people.zoe, { groupId: groups.a.id });
