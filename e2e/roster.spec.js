@@ -1,6 +1,7 @@
 import { createClassPeople } from '../test/rosterFactories';
 import { setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { dropResponses } from './support/network';
 import { createKeyTapper, getButton, getHeading, getRow, getTab } from './support/roster';
 
 const createClass = (server, { group, people, ...scenario } = {}) =>
@@ -112,6 +113,21 @@ test('offers a roll call on yesterday’s roster, without yesterday’s statuses
   await expect(getRow(page, /Amara Diallo.*Off sick until tomorrow/)).toBeVisible();
   await getButton(page, 'Start roll call').click();
   await expect(page.getByText('next: Mei Lin')).toBeVisible();
+});
+
+test('marks the roster as out of date when the server stops answering', async ({
+  server,
+  openApp,
+}) => {
+  const { people } = await createClass(server);
+  const page = await openApp(people.admin);
+  await expect(getTab(page, 'Not measured: 2')).toBeVisible();
+
+  await dropResponses(page, 'GET /roster');
+  await page.clock.fastForward(30_000);
+
+  await expect(page.getByText('Thermoroll can’t be reached')).toBeVisible();
+  await expect(getFillInButtons(page)).toHaveCount(2);
 });
 
 test('ends an absence offline and sends it after reconnecting', async ({ server, openApp }) => {

@@ -51,7 +51,9 @@ it('keeps a value that the phone could not store, and saves it on retry', async 
   const { services, listStoredValues } = await openClass(2);
   await pressButton('Start roll call');
   const storeItem = services.storage.setItem.getMockImplementation();
-  services.storage.setItem.mockRejectedValue(new Error('The disk is full'));
+  services.storage.setItem.mockImplementation((key, value) =>
+    key.includes('outbox') ? Promise.reject(new Error('The disk is full')) : storeItem(key, value),
+  );
 
   await pressKeys('365');
   expect(await screen.findByText('Not saved: Pupil 000 36.5 °C')).toBeOnTheScreen();

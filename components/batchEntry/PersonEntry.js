@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import {
@@ -18,9 +19,12 @@ import PersonEntryBanner from './PersonEntryBanner';
 import PersonEntryHeader from './PersonEntryHeader';
 import PersonHeading from './PersonHeading';
 
+const MAX_REGULAR_FONT_SCALE = 1.3;
+
 /** The keypad for the current person. `onLeavePerson` dispatches an action that drops the draft. */
 const PersonEntry = ({ state, roster, dispatch, onStartMode, onLeavePerson }) => {
-  const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsShortWindow() || fontScale > MAX_REGULAR_FONT_SCALE;
   const [openSheet, setOpenSheet] = useState(null);
   const [expandedPersonId, setExpandedPersonId] = useState(null);
   const { personId, input, details, method, mode } = state;
@@ -36,6 +40,7 @@ const PersonEntry = ({ state, roster, dispatch, onStartMode, onLeavePerson }) =>
   const actions = (
     <PersonEntryActions
       classification={classification}
+      isCompact={isCompact}
       isGridMode={mode === 'grid'}
       canMarkAbsent={!liveStatus?.absence}
       handlers={{
@@ -56,7 +61,7 @@ const PersonEntry = ({ state, roster, dispatch, onStartMode, onLeavePerson }) =>
     <MethodSelector value={method} onChange={(value) => dispatch('setMethod', { method: value })} />
   );
 
-  // The method is chosen once, so in a short window it is the part that scrolls out of view.
+  // The method is chosen once, so in the compact layout it is the part that scrolls out of view.
   return (
     <KeypadScreen
       header={<PersonEntryHeader state={state} roster={roster} onStartMode={onStartMode} />}
@@ -65,11 +70,12 @@ const PersonEntry = ({ state, roster, dispatch, onStartMode, onLeavePerson }) =>
     >
       <PersonHeading
         person={person}
+        isCompact={isCompact}
         nextPerson={mode === 'sequential' && getNextPerson(state)}
         latestReading={liveStatus?.latestReading}
       />
       <TemperatureDisplay input={input} classification={classification} />
-      {!isShortWindow && methodSelector}
+      {!isCompact && methodSelector}
       {isExpanded && classification !== 'outOfRange' && (
         <ReadingDetailChips key={personId} details={details} onChange={handleDetailsChange} />
       )}
@@ -79,7 +85,7 @@ const PersonEntry = ({ state, roster, dispatch, onStartMode, onLeavePerson }) =>
         onRetry={() => dispatch('retryWrites')}
         onStartMode={onStartMode}
       />
-      {isShortWindow && methodSelector}
+      {isCompact && methodSelector}
       <SymptomsSheet
         isVisible={openSheet === 'symptoms'}
         value={details.symptoms}

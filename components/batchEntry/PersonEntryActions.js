@@ -1,4 +1,3 @@
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 
@@ -28,16 +27,12 @@ const listButtons = ({ classification, isGridMode, canMarkAbsent, handlers }) =>
 };
 
 /** The buttons under the keypad, which depend on the `classification` of the value. */
-const PersonEntryActions = (props) => {
-  const isShortWindow = useIsShortWindow();
-
-  return (
-    <ButtonRow>
-      {listButtons(props).map((button) => (
-        <Button key={button.label} variant="tonal" isSmall={isShortWindow} {...button} />
-      ))}
-    </ButtonRow>
-  );
-};
+const PersonEntryActions = ({ isCompact, ...options }) => (
+  <ButtonRow>
+    {listButtons(options).map((button) => (
+      <Button key={button.label} variant="tonal" isSmall={isCompact} {...button} />
+    ))}
+  </ButtonRow>
+);
 
 export default PersonEntryActions;

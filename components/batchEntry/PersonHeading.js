@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme/tokens';
 import { formatDistinctName, formatReferenceNumber } from '../../utils/rosterText';
 import { formatDegrees } from '../../utils/temperature';
@@ -9,8 +8,7 @@ import AppText from '../common/AppText';
 import useAnnouncement from '../common/useAnnouncement';
 
 /** Names the person whom the keypad belongs to. `latestReading` is one they already have today. */
-const PersonHeading = ({ person, nextPerson, latestReading }) => {
-  const isShortWindow = useIsShortWindow();
+const PersonHeading = ({ person, nextPerson, latestReading, isCompact }) => {
   useAnnouncement(formatDistinctName(person));
   const subtitle = joinDetails(
     formatReferenceNumber(person),
@@ -19,10 +17,10 @@ const PersonHeading = ({ person, nextPerson, latestReading }) => {
   );
 
   return (
-    <View style={!isShortWindow && styles.regular}>
+    <View style={!isCompact && styles.regular}>
       <AppText
         role="heading"
-        variant={isShortWindow ? 'heading' : 'largeTitle'}
+        variant={isCompact ? 'heading' : 'largeTitle'}
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
@@ -30,7 +28,13 @@ const PersonHeading = ({ person, nextPerson, latestReading }) => {
         {person.name}
       </AppText>
       {/* The space keeps the line's height, so that the value stays put from person to person. */}
-      <AppText variant="small" tone="secondary" align="center" numberOfLines={1}>
+      <AppText
+        variant="small"
+        tone="secondary"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {subtitle || ' '}
       </AppText>
     </View>

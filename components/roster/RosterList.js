@@ -1,5 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 
+import { selectIsOnline } from '../../store/deviceSlice';
 import { createRosterSections, searchPeople } from '../../utils/rosterSections';
 import { formatInvitedCount } from '../../utils/rosterText';
 import AppText from '../common/AppText';
@@ -10,8 +12,12 @@ import RosterEmptyState from './RosterEmptyState';
 import RosterOverview from './RosterOverview';
 import RosterRow from './RosterRow';
 
+// SyncBanner reports a phone that is offline, but not a server that does not answer.
+const UNREACHABLE_MESSAGE = 'Thermoroll can’t be reached, so this may be out of date.';
+
 /** Lists the people of the selected tab or, when `searchText` is a string, all who match it. */
 const RosterList = ({ query, roster, searchText, header, onRefresh }) => {
+  const isOnline = useSelector(selectIsOnline);
   const [filter, setFilter] = useState('unmeasured');
   const [absentPerson, setAbsentPerson] = useState(null);
   const isSearching = searchText !== null;
@@ -40,7 +46,7 @@ const RosterList = ({ query, roster, searchText, header, onRefresh }) => {
         sections={sections}
         renderItem={renderItem}
         onRefresh={onRefresh}
-        staleMessage={null}
+        staleMessage={isOnline ? UNREACHABLE_MESSAGE : null}
         header={
           <>
             {header}
