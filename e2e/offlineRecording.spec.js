@@ -58,7 +58,7 @@ test('corrects one rejected reading and discards another', async ({ server, open
   const page = await openApp(people.mei);
   await recordRejectedReadings(page, server, ['366', '369']);
 
-  await expect(page.getByText('2 entries not saved')).toBeVisible();
+  await expect(page.getByText('2 items not saved')).toBeVisible();
   await expect(getHeading(page, 'Not measured yet')).toBeVisible();
   await getButton(page, 'Review').click();
   await expect(page.getByText('The time can’t be in the future.')).toHaveCount(2);

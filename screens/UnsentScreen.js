@@ -62,7 +62,7 @@ const UnsentScreen = ({ navigation }) => {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title="Unsent entries" />}
+      header={<ScreenHeader title="Unsent items" />}
       footer={
         hasPending &&
         isOnline && <Button label="Send now" isBusy={isSending} onPress={handleSend} />
@@ -78,7 +78,7 @@ const UnsentScreen = ({ navigation }) => {
             <Banner
               tone="warning"
               icon="cloud-offline-outline"
-              message={`Waiting entries are safe on this phone. Nobody else can see them until ${isOnline ? 'they are sent' : 'you reconnect'}.`}
+              message={`Waiting items are safe on this phone. Nobody else can see them until ${isOnline ? 'they are sent' : 'you reconnect'}.`}
             />
           )
         }

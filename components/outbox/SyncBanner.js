@@ -15,8 +15,6 @@ import Banner from '../status/Banner';
 // While online, an entry that is sent within this delay shows no banner.
 const PENDING_DELAY_MS = 3_000;
 
-const formatEntryCount = (count) => formatCount(count, 'entry', 'entries');
-
 /** Reports being offline and unsent entries. `updatedAtMs` is a query's fulfilledTimeStamp. */
 const SyncBanner = ({ updatedAtMs }) => {
   const navigation = useNavigation();
@@ -34,7 +32,7 @@ const SyncBanner = ({ updatedAtMs }) => {
   if (!hasWarning && rejectedCount === 0) return null;
 
   const handleOpen = () => navigation.navigate('Unsent');
-  const waitingText = `${formatEntryCount(pendingCount)} waiting to send`;
+  const waitingText = `${formatCount(pendingCount, 'item')} waiting to send`;
   const offlineTitle = hasPending ? `Offline · ${pendingCount} unsent` : 'You’re offline';
   const lastUpdate =
     updatedAtMs &&
@@ -46,7 +44,7 @@ const SyncBanner = ({ updatedAtMs }) => {
         <Banner
           isAnnounced
           tone="danger"
-          title={`${formatEntryCount(rejectedCount)} not saved`}
+          title={`${formatCount(rejectedCount, 'item')} not saved`}
           actionLabel="Review"
           onAction={handleOpen}
         />

@@ -49,7 +49,7 @@ const ReminderSettings = () => {
         <SwitchRow
           leading={<IconTile icon="notifications-outline" />}
           title="Daily reminder"
-          subtitle="Skipped once you have measured"
+          subtitle="Skipped once measured"
           value={isEnabled}
           onValueChange={handleToggle}
         />

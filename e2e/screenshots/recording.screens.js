@@ -114,7 +114,7 @@ test('unsent entries', async ({ server, openApp }) => {
   const { people } = await createMemberScenario(server);
   const page = await openApp(people.mei);
   await recordRejectedReadings(page, server, ['366']);
-  await expect(page.getByText('1 entry not saved')).toBeVisible();
+  await expect(page.getByText('1 item not saved')).toBeVisible();
   await setOnline(page, false);
   await recordTemperature(page, '381');
 
