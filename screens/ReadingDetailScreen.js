@@ -1,3 +1,5 @@
+import { useSelector } from 'react-redux';
+
 import EmptyState from '../components/common/EmptyState';
 import QueryContent from '../components/common/QueryContent';
 import Screen from '../components/common/Screen';
@@ -7,12 +9,15 @@ import ReadingActions from '../components/readings/ReadingActions';
 import ReadingFields from '../components/readings/ReadingFields';
 import ReadingPersonLink from '../components/readings/ReadingPersonLink';
 import ReadingRevisions from '../components/readings/ReadingRevisions';
+import ReadingRightsNote from '../components/readings/ReadingRightsNote';
 import ReadingSummaryCard from '../components/readings/ReadingSummaryCard';
 import Banner from '../components/status/Banner';
 import { useMe } from '../hooks/useMe';
 import { useReading } from '../hooks/useReading';
 import { isAccessError } from '../services/ApiError';
+import { selectNowMs } from '../store/deviceSlice';
 import { getRejectionReason } from '../utils/outboxEntries';
+import { getReadingRights } from '../utils/readingRights';
 
 const MISSING_READING_STATES = {
   not_found: {
@@ -28,10 +33,14 @@ const MISSING_READING_STATES = {
 };
 
 const ReadingDetailScreen = ({ navigation, route }) => {
-  const viewerId = useMe().person.id;
+  const viewer = useMe().person;
+  const nowMs = useSelector(selectNowMs);
   const { query, reading, unsentEntry } = useReading(route.params.readingId, route.params.reading);
   const isRejected = unsentEntry?.status === 'rejected';
   const hasRevisions = query.currentData?.revisions?.length > 0;
+  // A rejected write is edited or discarded on the Unsent screen.
+  const rights =
+    reading && !reading.deleted && !isRejected ? getReadingRights(reading, viewer, nowMs) : null;
 
   const renderPlaceholder = () => {
     if (!isAccessError(query.error)) return <QueryContent query={query} />;
@@ -65,17 +74,18 @@ const ReadingDetailScreen = ({ navigation, route }) => {
           message="It doesn’t count in statuses, charts or reports."
         />
       )}
-      {reading.personId !== viewerId && <ReadingPersonLink reading={reading} />}
+      {reading.personId !== viewer.id && <ReadingPersonLink reading={reading} />}
       <ReadingSummaryCard reading={reading} />
       <ReadingFields reading={reading} />
       {hasRevisions && <ReadingRevisions reading={query.currentData} />}
-      {!reading.deleted && !isRejected && <ReadingActions reading={reading} />}
+      {rights && <ReadingRightsNote reading={reading} rights={rights} />}
     </>
   );
 
   return (
     <Screen
       header={<ScreenHeader title="Reading" />}
+      footer={rights?.canDelete && <ReadingActions reading={reading} canEdit={rights.canEdit} />}
       onRefresh={query.isUninitialized ? undefined : query.refetch}
     >
       {reading ? renderReading() : renderPlaceholder()}

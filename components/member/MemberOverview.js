@@ -18,6 +18,9 @@ import SkeletonRows from '../common/SkeletonRows';
 import AbsenceSheet from '../roster/AbsenceSheet';
 import Pill from '../status/Pill';
 
+// A longer name is set smaller, so that it does not push the status off a small screen.
+const MAX_TITLE_LENGTH = 24;
+
 /** Who a person is and their status today, with the way to mark them absent while `isActive`. */
 const MemberOverview = ({ person, day, isActive, isLoading }) => {
   const context = { ...useReadingContext(), nowMs: useSelector(selectNowMs) };
@@ -40,7 +43,10 @@ const MemberOverview = ({ person, day, isActive, isLoading }) => {
         <Avatar name={person.name} size={56} />
         <View style={styles.heading}>
           <View style={styles.text}>
-            <AppText role="heading" variant="title">
+            <AppText
+              role="heading"
+              variant={person.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            >
               {person.name}
             </AppText>
             <AppText variant="small" tone="secondary">
