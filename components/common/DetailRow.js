@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });
 
 export default DetailRow;
