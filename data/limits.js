@@ -15,6 +15,8 @@ export const MAX_PLACE_LENGTH = 100;
 export const MAX_PURPOSE_LENGTH = 200;
 export const MAX_ANNOUNCEMENT_TITLE_LENGTH = 80;
 export const MAX_ANNOUNCEMENT_BODY_LENGTH = 2000;
+export const MAX_IMPORT_ROW_COUNT = 10_000;
+export const MAX_IMPORT_MEGABYTES = 5;
 
 // Day spans include both ends.
 export const MAX_ITINERARY_DAYS = 90;

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { parse } from 'yaml';
 
 import { EMAIL_PATTERN, TIME_PATTERN } from '../utils/fieldSchemas';
+import { ROW_ERROR_MESSAGES } from '../utils/peopleImport';
+import { formatNumber } from '../utils/text';
 import { METHOD_LABELS, ORGANISATION_TYPE_LABELS, ROLE_LABELS, SYMPTOM_LABELS } from './labels';
 import * as limits from './limits';
 
@@ -37,6 +39,8 @@ test.each([
   [`${limits.MAX_ITINERARY_DAYS} days`, paths['/itineraries'].post],
   [`${limits.MAX_ABSENCE_DAYS} days`, paths['/people/{id}/absence'].put],
   [`${limits.MAX_REPORT_DAYS} days`, paths['/reports'].post],
+  [`${formatNumber(limits.MAX_IMPORT_ROW_COUNT)} rows`, paths['/people/import'].post],
+  [`${limits.MAX_IMPORT_MEGABYTES} MB`, paths['/people/import'].post],
   [`${limits.EDIT_WINDOW_HOURS} hours`, paths['/readings/{id}'].patch],
 ])('the API documents the limit of %s', (limit, operation) => {
   expect(operation.description).toContain(limit);
@@ -53,6 +57,11 @@ test.each([
   ['role', ROLE_LABELS, schemas.Role.enum],
   ['method', METHOD_LABELS, schemas.Method.enum],
   ['symptom', SYMPTOM_LABELS, schemas.Symptoms.items.enum],
+  [
+    'import row error',
+    ROW_ERROR_MESSAGES,
+    schemas.ImportResult.properties.rows.items.properties.errorCode.enum,
+  ],
   ['organisation type', ORGANISATION_TYPE_LABELS, schemas.OrganisationType.enum],
 ])('every %s has a label', (_name, labels, values) => {
   expect(Object.keys(labels).sort()).toEqual([...values].sort());

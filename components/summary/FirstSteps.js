@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useMyReadings } from '../../hooks/usePersonReadings';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
+import AddPeopleSheet from '../people/AddPeopleSheet';
 
 /** What to do in an organisation that has only its first chief administrator. */
 const FirstSteps = ({ hasGroup }) => {
   const navigation = useNavigation();
   const { countedReadings } = useMyReadings();
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   const steps = [
     {
@@ -23,7 +26,7 @@ const FirstSteps = ({ hasGroup }) => {
       title: 'Invite people',
       subtitle: 'One at a time, or from a spreadsheet',
       icon: 'person-add-outline',
-      onPress: () => navigation.navigate('People'),
+      onPress: () => setIsAddSheetOpen(true),
     },
     {
       title: 'Record your own temperature',
@@ -50,6 +53,7 @@ const FirstSteps = ({ hasGroup }) => {
           />
         ))}
       </RowGroup>
+      <AddPeopleSheet isVisible={isAddSheetOpen} onDismiss={() => setIsAddSheetOpen(false)} />
     </>
   );
 };

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import Avatar from '../common/Avatar';
+import BottomSheet from '../common/BottomSheet';
+import IconButton from '../common/IconButton';
+import ListRow from '../common/ListRow';
+import RowGroup from '../common/RowGroup';
+import SectionLabel from '../common/SectionLabel';
+import FieldMessage from '../form/FieldMessage';
+import SettingsRow from '../settings/SettingsRow';
+import AdminCandidateList from './AdminCandidateList';
+
+/** The `admins` field of the group form: an array of `{ id, name }`. */
+const AdminsField = ({ control }) => {
+  const { field, fieldState } = useController({ control, name: 'admins' });
+  const [isPicking, setIsPicking] = useState(false);
+  const admins = field.value;
+
+  const handleSelect = ({ id, name }) => {
+    field.onChange([...admins, { id, name }]);
+    setIsPicking(false);
+  };
+
+  return (
+    <View>
+      <SectionLabel>Administrators</SectionLabel>
+      <RowGroup style={styles.rows}>
+        {admins.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            action={
+              <IconButton
+                icon="remove-circle-outline"
+                tone="secondary"
+                label={`Remove ${name}`}
+                onPress={() => field.onChange(admins.filter((admin) => admin.id !== id))}
+              />
+            }
+          />
+        ))}
+        <SettingsRow icon="add" title="Add administrator" onPress={() => setIsPicking(true)} />
+      </RowGroup>
+      <FieldMessage
+        error={fieldState.error?.message}
+        hint="They see this group’s readings. A member you add becomes a group administrator."
+      />
+      <BottomSheet
+        isVisible={isPicking}
+        title="Add administrator"
+        isScrollable={false}
+        onDismiss={() => setIsPicking(false)}
+      >
+        <AdminCandidateList selectedIds={admins.map(({ id }) => id)} onSelect={handleSelect} />
+      </BottomSheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: { marginTop: spacing.sm },
+});
+
+export default AdminsField;
