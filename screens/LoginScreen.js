@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import AuthBackdrop from '../components/account/AuthBackdrop';
 import AuthHeading from '../components/account/AuthHeading';
 import ForgotPasswordLink from '../components/account/ForgotPasswordLink';
+import UsernameField from '../components/account/UsernameField';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Logo from '../components/common/Logo';
@@ -45,15 +46,7 @@ const LoginScreen = ({ navigation, route }) => {
       </View>
       <AuthHeading title="Welcome back" message="Sign in to record today’s temperature." />
       {hasSessionExpired && <Banner isAnnounced message={ERROR_MESSAGES.invalid_token} />}
-      <TextField
-        control={control}
-        name="email"
-        label="Email"
-        type="email"
-        textContentType="username"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <UsernameField control={control} setFocus={setFocus} />
       <TextField
         control={control}
         name="password"

@@ -9,15 +9,15 @@ const AuthBackdrop = () => {
   return (
     <>
       <View style={[styles.circle, styles.top, { backgroundColor: colors.primary }]} />
-      <View style={[styles.circle, styles.bottom, { backgroundColor: colors.warningTint }]} />
+      <View style={[styles.circle, styles.bottom, { backgroundColor: colors.warning }]} />
     </>
   );
 };
 
 const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: radius.round },
-  top: { top: -110, right: -110, width: 320, height: 320, opacity: 0.07 },
-  bottom: { bottom: -110, left: -70, width: 220, height: 220 },
+  top: { top: '-13%', right: '-28%', height: '38%', aspectRatio: 1, opacity: 0.07 },
+  bottom: { bottom: '-15%', left: '-18%', height: '26%', aspectRatio: 1, opacity: 0.06 },
 });
 
 export default AuthBackdrop;

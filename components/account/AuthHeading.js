@@ -10,7 +10,7 @@ const AuthHeading = ({ icon, title, message }) => (
     <AppText role="heading" variant="largeTitle">
       {title}
     </AppText>
-    <AppText tone="secondary">{message}</AppText>
+    <AppText tone="onFill">{message}</AppText>
   </View>
 );
 

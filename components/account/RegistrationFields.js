@@ -5,6 +5,7 @@ import SectionHeader from '../common/SectionHeader';
 import SegmentedField from '../form/SegmentedField';
 import TextField from '../form/TextField';
 import NewPasswordField from './NewPasswordField';
+import UsernameField from './UsernameField';
 
 const AUDIENCE_OPTIONS = [
   { value: false, label: 'An organisation' },
@@ -56,15 +57,7 @@ const RegistrationFields = ({ form }) => {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('email')}
       />
-      <TextField
-        control={control}
-        name="email"
-        label="Email"
-        type="email"
-        textContentType="username"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <UsernameField control={control} setFocus={setFocus} />
       <NewPasswordField form={form} label="Password" />
     </>
   );
