@@ -26,12 +26,12 @@ export const useImportPreview = () => {
     }
   };
 
-  const loadPreview = async ({ fileName, bytes }, sendInvitations) => {
+  const fetchPreview = async ({ fileName, bytes }, sendInvitations) => {
     const result = await previewImport({ bytes, sendInvitations }).unwrap();
     if (result.rows.length === 0) {
       throw new ApiError({ code: 'import_empty', message: 'rows is empty' });
     }
-    setPreview({ ...result, fileName, bytes, sendInvitations });
+    return { ...result, fileName, bytes, sendInvitations };
   };
 
   const loadSource = async (file) => ({ fileName: file.name, bytes: await readImportFile(file) });
@@ -53,12 +53,19 @@ export const useImportPreview = () => {
     previewFile: () =>
       trackRequest('file', async () => {
         const source = await pickSource();
-        if (source) await loadPreview(source, true);
+        if (source) setPreview(await fetchPreview(source, true));
       }),
     previewText: (text) =>
-      trackRequest('text', async () => loadPreview(await loadSource(createTextFile(text)), true)),
+      trackRequest('text', async () => {
+        const source = await loadSource(createTextFile(text));
+        setPreview(await fetchPreview(source, true));
+      }),
     setSendInvitations: (sendInvitations) =>
-      trackRequest('invitations', () => loadPreview(preview, sendInvitations)),
+      trackRequest('invitations', async () => {
+        const nextPreview = await fetchPreview(preview, sendInvitations);
+        // The user may have gone back to the first step during the request.
+        setPreview((current) => (current === preview ? nextPreview : current));
+      }),
     clearPreview: () => {
       setPreview(null);
       setRequest({});

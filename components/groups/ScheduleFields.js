@@ -49,7 +49,7 @@ const ScheduleFields = ({ control }) => {
 };
 
 const styles = StyleSheet.create({
-  weekdays: { marginTop: spacing.xs },
+  weekdays: { marginTop: spacing.sm },
 });
 
 export default ScheduleFields;

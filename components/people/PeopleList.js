@@ -43,7 +43,7 @@ const PeopleList = ({ status, group, counts, onChangeFilters, onRefreshCounts })
 
   const header = (
     <>
-      <SearchField {...searchFieldProps} placeholder="Search by name, email or number" />
+      <SearchField {...searchFieldProps} placeholder="Search by name or email" />
       <ChipRow>
         {group && (
           <GroupFilterChip group={group} onChange={(value) => onChangeFilters({ group: value })} />

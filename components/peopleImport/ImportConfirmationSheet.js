@@ -39,7 +39,7 @@ const ImportConfirmationSheet = ({ isVisible, preview, rowsByAction, onImported,
           ? `${formatCount(invite.length, 'invitation')} will be emailed.`
           : 'No invitations will be emailed.'}
         {newGroupNames.length > 0 &&
-          ` Choose when the ${formatCount(newGroupNames.length, 'new group')} should measure. You can change this later.`}
+          ` Set the deadline and check days for ${formatCount(newGroupNames.length, 'new group')}.`}
       </AppText>
       {newGroupNames.length > 0 && <ScheduleFields control={form.control} />}
       {error.length > 0 && (
