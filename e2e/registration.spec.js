@@ -68,7 +68,7 @@ test('“Just me” gives the member tabs, with People & groups in Settings', as
   await expectHome(page, 'Ana Costa');
   await expect(page.getByRole('tab', { name: 'History' })).toBeVisible();
   await openSettings(page, 'People & groups');
-  await expect(getHeading(page, /^People/)).toBeVisible();
+  await expect(getHeading(page, 'People & groups')).toBeVisible();
 });
 
 test('resending voids the first link', async ({ server, openApp, openOnLaptop }) => {

@@ -10,28 +10,41 @@ import useDiscardGuard from '../form/useDiscardGuard';
 
 /**
  * A screen that saves a form, confirms with `successMessage` and goes back. `children` is called
- * with the form, and the remaining props are the options of `useServerForm`.
+ * with the form and a function that goes back without the discard question. The remaining props
+ * are the options of `useServerForm`.
  */
-const SettingsForm = ({ title, successMessage, onSubmit, children, ...formOptions }) => {
+const SettingsForm = ({
+  title,
+  submitLabel = 'Save',
+  successMessage,
+  onSubmit,
+  children,
+  ...formOptions
+}) => {
   const navigation = useNavigation();
   const guard = useDiscardGuard();
   const { showSnackbar } = useSnackbar();
+
+  const leaveScreen = () => {
+    guard.allowLeave();
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
   const form = useServerForm({
     ...formOptions,
     async onSubmit(values) {
       await onSubmit(values);
       showSnackbar(successMessage);
-      guard.allowLeave();
-      if (navigation.isFocused()) navigation.goBack();
+      leaveScreen();
     },
   });
 
   return (
     <Screen
       header={<ScreenHeader title={title} />}
-      footer={<FormFooter form={form} label="Save" />}
+      footer={<FormFooter form={form} label={submitLabel} />}
     >
-      {children(form)}
+      {children(form, leaveScreen)}
       <DiscardGuard guard={guard} isDirty={form.isDirty} />
     </Screen>
   );
