@@ -5,15 +5,19 @@ import { listen } from '../src/http/httpServer.js';
 /** Starts an SMTP server on loopback that keeps the messages it receives. */
 export async function startSmtpSink({ port = 0 } = {}) {
   const deliveries = [];
-  let refusalCode = null;
+  let refusal = {};
+
+  function createRefusalError(command) {
+    const responseCode = refusal.command === command ? refusal.code : null;
+    return responseCode && Object.assign(new Error('Refused'), { responseCode });
+  }
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onRcptTo(address, session, callback) {
-      callback(refusalCode && Object.assign(new Error('Refused'), { responseCode: refusalCode }));
-    },
+    onMailFrom: (address, session, callback) => callback(createRefusalError('MAIL FROM')),
+    onRcptTo: (address, session, callback) => callback(createRefusalError('RCPT TO')),
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((message) => {
@@ -37,14 +41,14 @@ export async function startSmtpSink({ port = 0 } = {}) {
         .map(({ message }) => message);
     },
 
-    /** Refuses every recipient with the SMTP reply `code`; null accepts them again. */
-    setRefusalCode(code) {
-      refusalCode = code;
+    /** Answers every SMTP `command` with the reply `code`; null accepts it again. */
+    setRefusalCode(code, command = 'RCPT TO') {
+      refusal = { code, command };
     },
 
     reset() {
       deliveries.length = 0;
-      refusalCode = null;
+      refusal = {};
     },
 
     close: () => new Promise((resolve) => smtpServer.close(resolve)),

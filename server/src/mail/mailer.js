@@ -4,11 +4,12 @@ import { renderMail } from './renderMail.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 120_000;
-const REFUSAL_CODES = ['EENVELOPE', 'EMESSAGE'];
+// A refusal of MAIL FROM concerns the SMTP account, such as its quota, and ends when that is fixed.
+const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
 
 /** The SMTP server refused this recipient or message for good, so a retry cannot succeed. */
 export function isPermanentMailError(error) {
-  return REFUSAL_CODES.includes(error.code) && error.responseCode >= 500;
+  return MESSAGE_COMMANDS.includes(error.command) && error.responseCode >= 500;
 }
 
 export function createMailer({ smtpUrl, mailFrom, publicUrl }) {

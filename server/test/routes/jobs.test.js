@@ -75,11 +75,12 @@ describe('the job worker', () => {
 
 describe('queued mail', () => {
   it.each([
-    ['is retried after a temporary refusal', 451, 1],
-    ['is dropped after a permanent refusal', 550, 0],
-  ])('%s', async (_description, refusalCode, expectedCount) => {
+    ['is retried after a temporary refusal', 451, 'RCPT TO', 1],
+    ['is dropped after a permanent refusal of the recipient', 550, 'RCPT TO', 0],
+    ['is retried after a permanent refusal of the sender', 530, 'MAIL FROM', 1],
+  ])('%s', async (_description, refusalCode, command, expectedCount) => {
     await requestResetMail();
-    server.smtpSink.setRefusalCode(refusalCode);
+    server.smtpSink.setRefusalCode(refusalCode, command);
     await server.runDueJobs();
     server.smtpSink.setRefusalCode(null);
     await runAfter(server, MINUTE_MS);
