@@ -40,8 +40,12 @@ export function createAccountDeletionService(dependencies) {
         Boolean(typedOrgName) && (await isLastChiefAdmin(transaction, { orgId, id: personId }));
       if (isRequested) assertNameConfirmed(organisation, typedOrgName);
       const isOrganisationDeleted = isRequested || organisation.isPersonal;
-      const erase = isOrganisationDeleted ? eraseOrganisation : erasePerson;
-      await erase(transaction, account, dependencies.clock.now());
+      const now = dependencies.clock.now();
+      if (isOrganisationDeleted) {
+        await eraseOrganisation(transaction, orgId, now);
+      } else {
+        await erasePerson(transaction, account, now);
+      }
       return { isOrganisationDeleted };
     });
   }

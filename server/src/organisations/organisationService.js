@@ -26,11 +26,10 @@ export function createOrganisationService(dependencies) {
       });
     },
 
-    deleteOrganisation({ orgId, personId }, typedName) {
+    deleteOrganisation({ orgId }, typedName) {
       return runWithOrganisationLock(dependencies, orgId, async (transaction, organisation) => {
         assertNameConfirmed(organisation, typedName);
-        const { email } = await transaction.people.findById(orgId, personId);
-        await eraseOrganisation(transaction, { orgId, email }, clock.now());
+        await eraseOrganisation(transaction, orgId, clock.now());
       });
     },
   };

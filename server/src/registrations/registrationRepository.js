@@ -29,6 +29,15 @@ export function createRegistrationRepository(database) {
     updatePending: (id, changes) =>
       selectRequests({ id, status: 'pending' }).update(toRow(changes)),
     deleteByEmail: (email) => selectRequests({ email }).delete(),
+    /** Deletes the requests of everyone who has an account in the organisation. */
+    deleteByOrganisation(orgId) {
+      const emails = database('accounts')
+        .join('people', 'people.id', 'accounts.person_id')
+        .where('people.org_id', orgId)
+        .select('accounts.email');
+      return database(TABLE_NAME).whereIn('email', emails).delete();
+    },
+
     deleteExpired: (before) => database(TABLE_NAME).where('expires_at', '<', before).delete(),
   };
 }

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createUniqueEmail } from '../../dev/scenario.js';
 import { createAccountRequests } from '../support/accountRequests.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -63,6 +64,23 @@ describe('DELETE /organisation', () => {
     await deleteOrganisation();
     const { token } = await requestRegistration({ email: people.admin.email });
     await server.anonymous.get('/auth/verify', { token }).expect(200);
+  });
+
+  it("erases the founder's registration when another chief administrator asks", async () => {
+    const founder = await requestRegistration();
+    const openLink = () => server.anonymous.get('/auth/verify', { token: founder.token });
+    await openLink().expect(200);
+    const asFounder = server.withToken((await login(founder)).body.accessToken);
+    const email = createUniqueEmail();
+    await asFounder.post('/invitations', { name: 'Deputy', email, role: 'chiefAdmin' });
+    const { body: tokens } = await acceptInvitation({
+      token: await server.receiveLinkToken(email),
+    });
+
+    const asDeputy = server.withToken(tokens.accessToken);
+    await asDeputy.delete('/organisation', { name: founder.orgName }).expect(204);
+
+    await openLink().expect(410);
   });
 
   it('voids its invitations', async () => {
