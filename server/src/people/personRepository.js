@@ -24,7 +24,6 @@ const PERSON_COLUMNS = {
   invitationExpiresAt: 'invitations.expires_at',
 };
 
-const SEARCH_COLUMNS = ['people.name', 'people.reference_number', 'people.email'];
 // People without a group come last.
 const SORT_KEY =
   "people.group_id IS NULL, COALESCE(person_groups.name, ''), people.name, people.id";
@@ -39,6 +38,9 @@ function toPerson({ accountId, invitationId, invitationExpiresAt, ...fields }) {
 
 /** Finders return the stored fields with `groupName`, `hasSignIn` and the open `invitation`. */
 export function createPersonRepository(database) {
+  // The email column compares bytes, whereas a search ignores case.
+  const searchableEmail = database.raw('people.email collate utf8mb4_unicode_520_ci');
+  const searchColumns = ['people.name', 'people.reference_number', searchableEmail];
   const selectPeople = (orgId) => database('people').where('people.org_id', orgId);
   const joinGroup = (query) =>
     query.leftJoin('person_groups', 'person_groups.id', 'people.group_id');
@@ -96,7 +98,7 @@ export function createPersonRepository(database) {
       if (groupId) query.where('people.group_id', groupId);
       if (status) query.where('people.status', status);
       if (role) query.where('people.role', role);
-      if (search) whereContains(query, SEARCH_COLUMNS, search.toLowerCase());
+      if (search) whereContains(query, searchColumns, search);
       if (after) query.whereRaw(`(${SORT_KEY}) > (?, ?, ?, ?)`, after);
       // The sort reads every match, so accounts and invitations are joined for the page alone.
       return findByIds(orgId, await query.orderByRaw(SORT_KEY).limit(limit).pluck('people.id'));
