@@ -1,4 +1,4 @@
-import { assertCanManagePerson } from '../access/access.js';
+import { assertCanViewPerson } from '../access/access.js';
 import { getLocalDate } from '../dates.js';
 import { assertFound } from '../errors.js';
 import { createPage, decodeCursor } from '../http/paging.js';
@@ -43,7 +43,7 @@ export function createPersonService(dependencies) {
         'Person',
         id,
       );
-      assertCanManagePerson(caller, person);
+      assertCanViewPerson(caller, person);
       const today = getLocalDate(clock.now(), caller.organisation.timezone);
       const absence = await repositories.absences.findByDate(caller.orgId, id, today);
       return { ...toPersonView(person), absence: absence ?? null };

@@ -58,6 +58,12 @@ describe('GET /people', () => {
     expect(await listNames(query)).toEqual(expectedNames);
   });
 
+  it('finds a name whose capital letter has no single-character lower case', async () => {
+    const other = await server.createOrganisation({ people: { ipek: { name: 'İpek Demir' } } });
+    const response = await server.as(other.people.chief).get('/people', { search: 'İpek' });
+    expect(response.body.items).toMatchObject([{ name: 'İpek Demir' }]);
+  });
+
   it('filters by group', async () => {
     expect(await listNames({ groupId: groups.b.id })).toEqual(['Ada 100%']);
   });
@@ -82,6 +88,13 @@ describe('GET /people/:id', () => {
   it('shows a group administrator a person of their group', async () => {
     const response = await server.as(people.ben).get(`/people/${people.zoe.id}`).expect(200);
     expect(response.body).toMatchObject({ name: 'Zoë Hart', groupName: 'Group A', absence: null });
+  });
+
+  it('shows a group administrator their own record, outside the groups they manage', async () => {
+    const other = await server.createOrganisation({ people: { admin: { role: 'groupAdmin' } } });
+    const { admin } = other.people;
+    const response = await server.as(admin).get(`/people/${admin.id}`).expect(200);
+    expect(response.body.email).toBe(admin.email);
   });
 
   it('includes the current absence', async () => {
