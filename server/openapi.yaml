@@ -2,46 +2,27 @@ openapi: 3.0.3
 info:
   title: Thermoroll API
   version: 1.0.0
-  description: >
+  description: |
     Instants are UTC. Dates and times of day are in the organisation's timezone. Length limits count
-
     Unicode code points. A DELETE returns 204, also when repeated.
 
-
     The client generates the id of a reading, itinerary or announcement, and each write carries
-
     updatedAt. A write whose updatedAt is not later than the stored one changes nothing and returns
-    the
-
-    stored record. An accepted updatedAt is then stored capped at the server's time. A deletion is
-
-    final: a later write returns the record with deleted set to true.
-
+    the stored record. An accepted updatedAt is then stored capped at the server's time. A deletion
+    is final: a later write returns the record with deleted set to true.
 
     | Status | Error codes |
-
     | --- | --- |
-
     | 400 | malformed_request |
-
     | 401 | invalid_credentials, invalid_token |
-
     | 403 | out_of_scope, edit_window_expired, account_deactivated |
-
     | 404 | not_found, also for another organisation's ids |
-
     | 409 | account_exists, id_conflict |
-
     | 410 | token_expired, also for a voided, unknown or used link |
-
     | 413 | payload_too_large |
-
     | 422 | validation_failed, and every other code, which names the rule broken |
-
     | 429 | rate_limited, with Retry-After |
-
     | 500 | internal_error |
-
     | 503 | service_unavailable |
 security:
   - bearerAuth: []
@@ -49,6 +30,7 @@ paths:
   /health:
     get:
       operationId: getHealth
+      x-eov-allow-unknown-query-parameters: true
       summary: Check the server and its database
       security: []
       responses:
@@ -690,7 +672,7 @@ paths:
               properties:
                 name: { $ref: '#/components/schemas/Name' }
                 groupId: { $ref: '#/components/schemas/NullableId' }
-                email: { $ref: '#/components/schemas/Email' }
+                email: { $ref: '#/components/schemas/NullableEmail' }
                 referenceNumber: { $ref: '#/components/schemas/ReferenceNumber' }
       responses:
         '201':
@@ -732,6 +714,8 @@ paths:
           schema: { type: boolean, default: true }
         - name: dailyDeadline
           in: query
+          # axios leaves the colon unencoded.
+          allowReserved: true
           description: For new groups; 09:00 by default.
           schema: { $ref: '#/components/schemas/TimeOfDay' }
         - name: measurementWeekdays
@@ -792,12 +776,7 @@ paths:
                   type: string
                   enum: [active, deactivated]
                 referenceNumber: { $ref: '#/components/schemas/ReferenceNumber' }
-                email:
-                  type: string
-                  maxLength: 254
-                  pattern: ^\s*[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+\s*$
-                  description: Trimmed and lower-cased by the server.
-                  nullable: true
+                email: { $ref: '#/components/schemas/NullableEmail' }
       responses:
         '200':
           description: OK
@@ -1103,6 +1082,7 @@ paths:
               additionalProperties: false
               required: [updatedAt]
               properties:
+                id: { $ref: '#/components/schemas/IgnoredId' }
                 place:
                   type: string
                   minLength: 1
@@ -1205,6 +1185,7 @@ paths:
               additionalProperties: false
               required: [updatedAt]
               properties:
+                id: { $ref: '#/components/schemas/IgnoredId' }
                 title:
                   type: string
                   minLength: 1
@@ -1380,6 +1361,9 @@ components:
     Id:
       type: string
       pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+    IgnoredId:
+      type: string
+      description: Ignored, because the path identifies the record.
     NullableId:
       type: string
       pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
@@ -1398,6 +1382,12 @@ components:
       maxLength: 254
       pattern: ^\s*[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+\s*$
       description: Trimmed and lower-cased by the server.
+    NullableEmail:
+      type: string
+      maxLength: 254
+      pattern: ^\s*[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+\s*$
+      description: Trimmed and lower-cased by the server.
+      nullable: true
     NewPassword: { type: string, minLength: 8, maxLength: 200 }
     Password: { type: string, minLength: 1, maxLength: 200 }
     Token: { type: string, minLength: 1, maxLength: 500 }

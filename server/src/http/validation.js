@@ -27,6 +27,12 @@ function refuseOversizedBody(request, response, next) {
   next();
 }
 
+/** The validator knows only the methods in openapi.yaml. Node still omits the response body. */
+function treatHeadAsGet(request, response, next) {
+  if (request.method === 'HEAD') request.method = 'GET';
+  next();
+}
+
 function isAuthenticatedUpload(request) {
   return Boolean(request.caller && request.is('application/octet-stream'));
 }
@@ -35,6 +41,7 @@ function isAuthenticatedUpload(request) {
 export function createValidation({ validateResponses = false }) {
   return [
     refuseOversizedBody,
+    treatHeadAsGet,
     express.json({ limit: MAX_JSON_SIZE }),
     express.urlencoded({ limit: MAX_FORM_SIZE }),
     express.raw({ limit: MAX_UPLOAD_SIZE, type: isAuthenticatedUpload }),
