@@ -284,8 +284,9 @@ paths:
       operationId: createInvitation
       summary: Invite a person
       description:
-        Chief administrators only. Inviting the same email or personId again sends a fresh link
-        and voids the previous one.
+        Chief administrators only. Inviting the same name and email, or the same personId, again
+        sends a fresh link and voids the previous one. Another name at an invited email is refused
+        with email_taken.
       requestBody:
         required: true
         content:
@@ -790,8 +791,8 @@ paths:
       summary: Mark a person absent
       description:
         Administrators only, within their scope. startDate is today, or earlier when the write
-        was queued offline. Replaces any absence from startDate onwards. At most 90 days, both ends
-        included.
+        was queued offline. Replaces the absence that covers startDate from that day on, and ends
+        before any absence that starts later. At most 90 days, both ends included.
       parameters:
         - { $ref: '#/components/parameters/id' }
       requestBody:

@@ -9,15 +9,11 @@ import { invitePeople } from './invitePeople.js';
 
 const isAwaitingAcceptance = (person) => person.status === 'invited' || person.invitation !== null;
 
-/**
- * Without a personId, the email identifies an invited person, or an active one of the same name.
- * An active person of another name is a pupil with a parent's address, and is left alone.
- */
-function findPersonByEmail(peopleWithEmail, name) {
-  return peopleWithEmail.find(
-    (person) =>
-      person.status === 'invited' ||
-      (person.status === 'active' && person.name.toLowerCase() === name.trim().toLowerCase()),
+/** The email alone identifies nobody, because siblings and their parent can share one. */
+function findPersonByName(people, name) {
+  const lowerCaseName = name.trim().toLowerCase();
+  return people.find(
+    (person) => person.status !== 'deactivated' && person.name.toLowerCase() === lowerCaseName,
   );
 }
 
@@ -26,7 +22,7 @@ async function findInvitee(transaction, orgId, { personId, email, name }) {
   const peopleWithEmail = await transaction.people.listByEmail(orgId, email);
   const invitee = personId
     ? await getEditablePerson(transaction, orgId, personId)
-    : findPersonByEmail(peopleWithEmail, name);
+    : findPersonByName(peopleWithEmail, name);
   if (invitee?.hasSignIn) throw createAccountExistsError();
   if (invitee?.status === 'deactivated') {
     throw new ApiError('person_not_active', `Person ${invitee.id} is deactivated`);

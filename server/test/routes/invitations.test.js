@@ -56,6 +56,14 @@ describe('POST /invitations', () => {
     await acceptInvitation(second).expect(200);
   });
 
+  it("does not replace an invited person with a sibling at the parent's email", async () => {
+    const { email, personId } = await sendInvitation(chief, { name: 'Mei Lin' });
+    const input = { name: 'Kai Lin', email, role: 'member' };
+    const response = await server.as(chief).post('/invitations', input).expect(422);
+    expect(response.body.code).toBe('email_taken');
+    expect(await getPerson(personId)).toMatchObject({ name: 'Mei Lin' });
+  });
+
   it('keeps a person without a sign-in active and in their group', async () => {
     const { email } = await sendInvitation(chief, { personId: pupil.id });
     expect(await getPerson(pupil.id)).toMatchObject({
