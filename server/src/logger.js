@@ -4,7 +4,7 @@ import pino from 'pino';
  * Reduces an error to fields without personal data. Messages from MySQL and from an SMTP server
  * quote values and addresses, so their codes stand in for them.
  */
-export function serializeError(error) {
+function serializeError(error) {
   const quotesValues = Boolean(error.sql || error.sqlState || error.command);
   return {
     type: error.name,

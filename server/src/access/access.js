@@ -20,7 +20,7 @@ export function getScope(caller) {
   };
 }
 
-export function canManageGroup(caller, groupId) {
+function canManageGroup(caller, groupId) {
   return isChiefAdmin(caller) || caller.administeredGroupIds.includes(groupId);
 }
 

@@ -46,7 +46,7 @@ export async function applyAdministratorChanges(transaction, group, { addedPeopl
  * Returns the groups that a person administers after their role or group changes from `previous`
  * to `next`. A promotion adds their group, a move takes the duty along, and a demotion ends all.
  */
-export function getNextAdministeredGroupIds(groupIds, previous, next) {
+function getNextAdministeredGroupIds(groupIds, previous, next) {
   if (next.role === 'member') return [];
   const isMoved = previous.groupId !== next.groupId;
   const isDutyMoved = isMoved && groupIds.includes(previous.groupId);
