@@ -33,6 +33,7 @@ const ImportExample = () => {
                 tone={isHeader ? 'primary' : 'default'}
                 weight={isHeader ? 'bold' : 'regular'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1}
                 style={{ flex: COLUMN_FLEX_VALUES[columnIndex] }}
               >
                 {text}
