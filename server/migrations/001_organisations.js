@@ -47,7 +47,7 @@ export async function up(knex) {
     addInstant(table, 'erased_at');
     table.unique(['org_id', 'reference_number']);
     table.index(['org_id', 'name', 'id', 'reference_number'], 'people_by_name');
-    table.index(['org_id', 'group_id', 'status'], 'people_by_group');
+    table.index(['org_id', 'group_id', 'status', 'role'], 'people_by_group');
     table.index(['org_id', 'role', 'status'], 'people_by_role');
     table.index(['org_id', 'email'], 'people_by_email');
   });

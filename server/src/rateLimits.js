@@ -9,3 +9,4 @@ export const REGISTRATIONS_PER_EMAIL = { keyPrefix: 'registration', points: 5, d
 export const PASSWORD_RESETS_PER_EMAIL = { keyPrefix: 'password-reset', points: 5, duration: 3600 };
 export const INVITATIONS_PER_EMAIL = { keyPrefix: 'invitation', points: 5, duration: 3600 };
 export const BULK_INVITATIONS_PER_ORG = { keyPrefix: 'bulk-invitation', points: 3, duration: 3600 };
+export const REPORTS_PER_PERSON = { keyPrefix: 'report', points: 60, duration: 3600 };

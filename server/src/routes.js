@@ -39,6 +39,17 @@ import { createRosterService } from './roster/rosterService.js';
 
 export function createRouter(dependencies) {
   const router = Router();
+  // Routes are matched in order, so the most frequent ones come first.
+  addReadingRoutes(
+    router,
+    createReadingQueryService(dependencies),
+    createReadingWriteService(dependencies),
+  );
+  addRosterRoutes(
+    router,
+    createRosterService(dependencies),
+    createDailySummaryService(dependencies),
+  );
   addHealthRoutes(router, dependencies.repositories.health);
   addSessionRoutes(router, createSessionService(dependencies));
   addRegistrationRoutes(router, createRegistrationService(dependencies));
@@ -55,16 +66,6 @@ export function createRouter(dependencies) {
   addImportRoutes(router, createImportService(dependencies));
   addItineraryRoutes(router, createItineraryService(dependencies));
   addAnnouncementRoutes(router, createAnnouncementService(dependencies));
-  addReadingRoutes(
-    router,
-    createReadingQueryService(dependencies),
-    createReadingWriteService(dependencies),
-  );
-  addRosterRoutes(
-    router,
-    createRosterService(dependencies),
-    createDailySummaryService(dependencies),
-  );
   addAbsenceRoutes(router, createAbsenceService(dependencies));
   addReminderRoutes(router, createReminderService(dependencies));
   addReportRoutes(router, createReportService(dependencies));

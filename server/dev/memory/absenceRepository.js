@@ -23,11 +23,13 @@ export function createMemoryAbsenceRepository(tables) {
       return findAbsence(tables, orgId, personId, localDate);
     },
 
-    async truncateAfter(orgId, personId, lastDate) {
-      for (const { id, startDate, endDate } of filterRows(tables.absences, { orgId, personId })) {
-        if (startDate > lastDate) deleteRows(tables.absences, { id });
-        else if (endDate > lastDate) updateRows(tables.absences, { id }, { endDate: lastDate });
-      }
+    async lockFrom(orgId, personId, localDate) {
+      return filterRows(tables.absences, { orgId, personId })
+        .filter(({ endDate }) => endDate >= localDate)
+        .sort((left, right) => left.endDate.localeCompare(right.endDate));
     },
+
+    update: (orgId, id, changes) => updateRows(tables.absences, { orgId, id }, changes),
+    deleteById: (orgId, id) => deleteRows(tables.absences, { orgId, id }),
   };
 }

@@ -3,9 +3,11 @@ import { filterRows, findRow } from './rows.js';
 export function createMemoryFeverAlertRepository(tables) {
   return {
     async listUnreported(orgId, groupId, localDate) {
-      const match = { orgId, groupId, localDate, isFever: true, deleted: false };
+      const match = { orgId, localDate, isFever: true, deleted: false };
       return filterRows(tables.readings, match).filter(
-        ({ personId }) => !findRow(tables.feverAlerts, { personId, localDate }),
+        ({ personId }) =>
+          findRow(tables.people, { id: personId, groupId }) &&
+          !findRow(tables.feverAlerts, { personId, localDate }),
       );
     },
 
@@ -15,7 +17,7 @@ export function createMemoryFeverAlertRepository(tables) {
 
     async listRecipientIds(orgId, groupId) {
       return filterRows(tables.people, { orgId, status: 'active', feverAlertsEnabled: true })
-        .filter(({ email }) => email)
+        .filter(({ id }) => findRow(tables.accounts, { personId: id }))
         .filter(
           ({ id, role }) =>
             role === 'chiefAdmin' || findRow(tables.groupAdmins, { groupId, personId: id }),

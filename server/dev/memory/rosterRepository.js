@@ -6,6 +6,7 @@ import { containsText } from './text.js';
 function matchesFilter(person, filter) {
   const { joinedBy, search, exemptGroupIds = [] } = filter;
   const facts = {
+    personId: person.id,
     rosterGroupId: person.isOwnGroupAdmin ? null : person.groupId,
     hasReading: person.hasReading,
     hasFever: person.hasFever,
@@ -21,12 +22,26 @@ function matchesFilter(person, filter) {
 }
 
 export function createMemoryRosterRepository(tables) {
-  function findReadings(orgId, localDate) {
-    return filterRows(tables.readings, { orgId, localDate, deleted: false });
+  function toRosterReading(reading) {
+    const { id, valueC, method, measuredAt, symptoms, isFever, isProxy, enteredById } = reading;
+    const enteredByName = findRow(tables.people, { id: enteredById }).name;
+    return {
+      id,
+      valueC,
+      method,
+      measuredAt,
+      symptoms,
+      isFever,
+      isProxy,
+      enteredById,
+      enteredByName,
+    };
   }
 
   function listPeopleWithFacts(orgId, localDate) {
-    const readings = findReadings(orgId, localDate);
+    const readings = filterRows(tables.readings, { orgId, localDate, deleted: false })
+      .sort(compareReadings)
+      .reverse();
     return filterRows(tables.people, { orgId }).map((person) => {
       const { id: personId, groupId } = person;
       const itineraries = filterRows(tables.itineraries, {
@@ -38,6 +53,7 @@ export function createMemoryRosterRepository(tables) {
         ...person,
         isChiefAdmin: person.role === 'chiefAdmin',
         isOwnGroupAdmin: Boolean(findRow(tables.groupAdmins, { groupId, personId })),
+        readings: filterRows(readings, { personId }).map(toRosterReading),
         hasReading: Boolean(findRow(readings, { personId })),
         hasFever: Boolean(findRow(readings, { personId, isFever: true })),
         absence: findAbsence(tables, orgId, personId, localDate) ?? null,
@@ -54,38 +70,10 @@ export function createMemoryRosterRepository(tables) {
       return getRowsAfter(people, ({ name, id }) => [name, id], filter);
     },
 
-    async listReadings(orgId, localDate, personIds) {
-      return findReadings(orgId, localDate)
-        .filter(({ personId }) => personIds.includes(personId))
-        .sort((left, right) => compareReadings(right, left))
-        .map(
-          ({
-            id,
-            personId,
-            valueC,
-            method,
-            measuredAt,
-            symptoms,
-            isFever,
-            isProxy,
-            enteredById,
-          }) => ({
-            id,
-            personId,
-            valueC,
-            method,
-            measuredAt,
-            symptoms,
-            isFever,
-            isProxy,
-            enteredById,
-            enteredByName: findRow(tables.people, { id: enteredById }).name,
-          }),
-        );
-    },
-
-    async countInvited(orgId, groupId) {
-      return filterRows(tables.people, { orgId, groupId, status: 'invited' }).length;
+    async findGroup(orgId, groupId) {
+      const group = findRow(tables.groups, { orgId, id: groupId, deletedAt: null });
+      const invitedCount = filterRows(tables.people, { groupId, status: 'invited' }).length;
+      return group && { ...group, invitedCount };
     },
 
     async listCohorts(orgId, localDate) {

@@ -1,3 +1,5 @@
+import { getSpellings } from '../../src/database/textSearch.js';
+
 /** Compares like the database's collation: case and accents are ignored. */
 export const compareText = new Intl.Collator('en', { sensitivity: 'base' }).compare;
 
@@ -9,5 +11,5 @@ function foldText(text) {
 }
 
 export function containsText(value, text) {
-  return foldText(value ?? '').includes(foldText(text));
+  return getSpellings(text).some((spelling) => foldText(value ?? '').includes(foldText(spelling)));
 }

@@ -18,15 +18,23 @@ export function createAbsenceRepository(database) {
     },
 
     /**
-     * Removes the person's absent days after `lastDate`. It locks the person until the transaction
-     * ends, so that concurrent writes cannot leave overlapping absences.
+     * Returns the person's absences that end on or after `localDate`, earliest first. It locks the
+     * person until the transaction ends, so that concurrent writes cannot leave overlapping absences.
      */
-    async truncateAfter(orgId, personId, lastDate) {
+    async lockFrom(orgId, personId, localDate) {
       await database('people').where({ org_id: orgId, id: personId }).forUpdate().first('id');
-      await queryByPerson(orgId, personId).where('start_date', '>', lastDate).delete();
-      await queryByPerson(orgId, personId)
-        .where('end_date', '>', lastDate)
-        .update({ end_date: lastDate });
+      return queryByPerson(orgId, personId)
+        .where('end_date', '>=', localDate)
+        .orderBy('end_date')
+        .select('id', { startDate: 'start_date' });
+    },
+
+    async update(orgId, id, changes) {
+      await database('absences').where({ org_id: orgId, id }).update(toRow(changes));
+    },
+
+    async deleteById(orgId, id) {
+      await database('absences').where({ org_id: orgId, id }).delete();
     },
   };
 }

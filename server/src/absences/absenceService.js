@@ -16,6 +16,17 @@ function assertStartDate(startDate, today) {
   }
 }
 
+/** Removes `localDate` and all later days from `absences`. */
+async function endBefore(transaction, orgId, absences, localDate) {
+  for (const { id, startDate } of absences) {
+    if (startDate < localDate) {
+      await transaction.absences.update(orgId, id, { endDate: addDays(localDate, -1) });
+    } else {
+      await transaction.absences.deleteById(orgId, id);
+    }
+  }
+}
+
 export function createAbsenceService({ repositories, runInTransaction, clock }) {
   async function getManagedPerson(caller, personId) {
     const person = await repositories.people.findById(caller.orgId, personId);
@@ -37,20 +48,36 @@ export function createAbsenceService({ repositories, runInTransaction, clock }) 
       field: 'endDate',
     });
 
-    const absence = { startDate, endDate, reason };
-    await runInTransaction(async (transaction) => {
-      await transaction.absences.truncateAfter(orgId, personId, addDays(startDate, -1));
-      await transaction.absences.insert({ id: randomUUID(), orgId, personId, ...absence });
+    return runInTransaction(async (transaction) => {
+      const absences = await transaction.absences.lockFrom(orgId, personId, startDate);
+      await endBefore(
+        transaction,
+        orgId,
+        absences.filter((absence) => absence.startDate <= startDate),
+        startDate,
+      );
+
+      // An absence that starts later was set after this request was queued, so it takes precedence.
+      const laterAbsence = absences.find(
+        (absence) => absence.startDate > startDate && absence.startDate <= endDate,
+      );
+      const fields = {
+        startDate,
+        endDate: laterAbsence ? addDays(laterAbsence.startDate, -1) : endDate,
+        reason,
+      };
+      await transaction.absences.insert({ id: randomUUID(), orgId, personId, ...fields });
+      return fields;
     });
-    return absence;
   }
 
   async function endAbsence(caller, personId) {
     await getManagedPerson(caller, personId);
-    const yesterday = addDays(getLocalDate(clock.now(), caller.organisation.timezone), -1);
-    await runInTransaction((transaction) =>
-      transaction.absences.truncateAfter(caller.orgId, personId, yesterday),
-    );
+    const today = getLocalDate(clock.now(), caller.organisation.timezone);
+    await runInTransaction(async (transaction) => {
+      const absences = await transaction.absences.lockFrom(caller.orgId, personId, today);
+      await endBefore(transaction, caller.orgId, absences, today);
+    });
   }
 
   return { setAbsence, endAbsence };

@@ -1,7 +1,14 @@
+/** Phones type a curly apostrophe, and spreadsheets a straight one. */
+export function getSpellings(text) {
+  return [...new Set(["'", '’'].map((apostrophe) => text.replace(/['‘’]/g, apostrophe)))];
+}
+
 /** Keeps the rows in which any of `columnNames` contains `text`. Wildcards in `text` are literal. */
 export function whereContains(query, columnNames, text) {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
   query.where((condition) => {
-    for (const columnName of columnNames) condition.orWhere(columnName, 'like', pattern);
+    for (const spelling of getSpellings(text)) {
+      const pattern = `%${spelling.replace(/[\\%_]/g, '\\$&')}%`;
+      for (const columnName of columnNames) condition.orWhere(columnName, 'like', pattern);
+    }
   });
 }

@@ -10,24 +10,22 @@ export function needsFeverAlert(reading, { timezone }, now) {
   return reading.isFever && reading.localDate === getLocalDate(now, timezone);
 }
 
-export function scheduleFeverAlert(transaction, { orgId, groupId, personId, localDate }, now) {
+export function scheduleFeverAlert(transaction, { orgId, personId, localDate }, now) {
   const runAt = addMilliseconds(now, FEVER_ALERT_DELAY_MS);
-  return enqueueJobs(
-    transaction,
-    FEVER_ALERT_JOB,
-    [{ orgId, groupId, personId, localDate }],
-    runAt,
-  );
+  return enqueueJobs(transaction, FEVER_ALERT_JOB, [{ orgId, personId, localDate }], runAt);
 }
 
 /**
- * Covers all of the group's unreported fevers with one mail job per recipient. It does nothing when
- * the fever that scheduled it is already covered, or was corrected or deleted during the delay.
+ * Covers all unreported fevers in the person's current group with one mail job per recipient. It
+ * does nothing when the person's fever is already covered, or was corrected or deleted meanwhile.
  */
 export function createFeverAlertJobHandler({ runInTransaction, clock }) {
   return {
-    run({ orgId, groupId, personId, localDate }) {
+    run({ orgId, personId, localDate }) {
       return runInTransaction(async (transaction) => {
+        const person = await transaction.people.findById(orgId, personId);
+        if (!person) return;
+        const { groupId } = person;
         const fevers = await transaction.feverAlerts.listUnreported(orgId, groupId, localDate);
         const personIds = new Set(fevers.map((fever) => fever.personId));
         if (!personIds.has(personId)) return;

@@ -1,11 +1,12 @@
 export function createFeverAlertRepository(database) {
   return {
-    /** Lists the group's fever readings of `localDate` whose person no alert has covered. */
+    /** Lists the fever readings of `localDate` of the group's people whom no alert has covered. */
     listUnreported(orgId, groupId, localDate) {
       return database('readings')
+        .join('people', 'people.id', 'readings.person_id')
         .where({
-          org_id: orgId,
-          group_id: groupId,
+          'readings.org_id': orgId,
+          'people.group_id': groupId,
           local_date: localDate,
           is_fever: true,
           deleted: false,
@@ -28,7 +29,7 @@ export function createFeverAlertRepository(database) {
       );
     },
 
-    /** Lists the group's administrators and the chief administrators who have alerts enabled. */
+    /** Lists the group's and the chief administrators who have a sign-in and alerts enabled. */
     listRecipientIds(orgId, groupId) {
       const groupAdminIds = database('group_admins')
         .where({ group_id: groupId })
@@ -36,7 +37,7 @@ export function createFeverAlertRepository(database) {
       return database('people')
         .where({ org_id: orgId, status: 'active', fever_alerts_enabled: true })
         .whereIn('role', ['groupAdmin', 'chiefAdmin'])
-        .whereNotNull('email')
+        .whereExists(database('accounts').whereColumn('accounts.person_id', 'people.id'))
         .where((condition) => condition.where('role', 'chiefAdmin').orWhereIn('id', groupAdminIds))
         .pluck('id');
     },

@@ -1,9 +1,11 @@
 import {
+  INSERT_READINGS,
   joinNames,
   NAME_COLUMNS,
   parseReadingRow,
   READING_COLUMNS,
   toReadingRow,
+  toReadingValues,
 } from './readingRows.js';
 
 export function createReadingRepository(database) {
@@ -13,7 +15,7 @@ export function createReadingRepository(database) {
 
   return {
     async insertMany(readings) {
-      await database('readings').insert(readings.map(toReadingRow));
+      await database.raw(INSERT_READINGS, [readings.map(toReadingValues)]);
     },
 
     async findById(orgId, id) {

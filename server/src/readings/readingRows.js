@@ -1,6 +1,6 @@
 import { aliasColumns, toRow } from '../database/rows.js';
 
-export const READING_COLUMNS = aliasColumns('readings', [
+const READING_FIELDS = [
   'id',
   'orgId',
   'personId',
@@ -20,7 +20,19 @@ export const READING_COLUMNS = aliasColumns('readings', [
   'deleted',
   'createdAt',
   'updatedAt',
-]);
+];
+
+export const READING_COLUMNS = aliasColumns('readings', READING_FIELDS);
+
+// Runs for every saved reading, so it is not assembled by the query builder.
+export const INSERT_READINGS = `insert into readings (${Object.values(READING_COLUMNS)}) values ?`;
+
+/** Returns the values of `reading` in the column order of INSERT_READINGS. */
+export function toReadingValues(reading) {
+  return READING_FIELDS.map((field) =>
+    field === 'symptoms' ? JSON.stringify(reading.symptoms) : reading[field],
+  );
+}
 
 /** The columns that `joinNames` makes available. */
 export const NAME_COLUMNS = {

@@ -8,16 +8,25 @@ import {
   whereBeyond,
 } from './readingRows.js';
 
-/** Up to this many people, reading their own rows is faster than scanning for them in date order. */
-const MAX_PERSON_INDEX_COUNT = 100;
+/** Up to this many people, sorting their own rows is faster than scanning for them in date order. */
+const MAX_PERSON_INDEX_COUNT = 50;
 
-/** Picks the most selective index. */
-function selectIndex({ personIds, deleted, groupId, isFever, isProxy }) {
-  if (personIds) return 'readings_by_person';
-  if (deleted) return 'readings_by_org';
+/** A search that matches more people stays a subquery; a scan then soon fills a page. */
+const MAX_PERSON_ID_COUNT = 500;
+
+function selectListIndex({ personIds, groupId, deleted, isFever, isProxy }) {
+  if (personIds?.length <= MAX_PERSON_INDEX_COUNT) return 'readings_by_person';
   if (groupId) return 'readings_by_group';
+  if (deleted) return 'readings_by_org';
   if (isFever) return 'readings_by_fever';
   return isProxy === undefined ? 'readings_by_org' : 'readings_by_proxy';
+}
+
+/** A count cannot stop early, so it starts from the people unless another filter is selective. */
+function selectCountIndex(filter) {
+  const hasPeople = filter.personIds || filter.personQuery;
+  const isSelective = filter.groupId || filter.deleted || filter.isFever;
+  return hasPeople && !isSelective ? 'readings_by_person' : selectListIndex(filter);
 }
 
 export function createReadingSearchRepository(database) {
@@ -39,13 +48,13 @@ export function createReadingSearchRepository(database) {
       return { ...filter, personIds: filter.personId && [filter.personId] };
     }
     const personQuery = queryPersonIds(orgId, filter);
-    const people = await personQuery.clone().limit(MAX_PERSON_INDEX_COUNT + 1);
-    return people.length > MAX_PERSON_INDEX_COUNT
+    const people = await personQuery.clone().limit(MAX_PERSON_ID_COUNT + 1);
+    return people.length > MAX_PERSON_ID_COUNT
       ? { ...filter, personQuery }
       : { ...filter, personIds: people.map(({ id }) => id) };
   }
 
-  function queryReadings(orgId, filter) {
+  function queryReadings(orgId, filter, selectIndex) {
     const query = database
       .fromRaw('readings force index (??)', [selectIndex(filter)])
       .where({ 'readings.org_id': orgId, deleted: filter.deleted });
@@ -59,15 +68,17 @@ export function createReadingSearchRepository(database) {
     return query;
   }
 
-  function groupByDate(query) {
-    return query.select({ localDate: 'local_date' }).groupBy('local_date');
+  function queryDates(orgId, filter) {
+    return queryReadings(orgId, filter, selectCountIndex)
+      .select({ localDate: 'local_date' })
+      .groupBy('local_date');
   }
 
   return {
     /** Lists the readings that match `filter`, newest first, starting after the sort key `after`. */
     async list(orgId, filter, { after, limit }) {
       // The inner query reads only an index, so just the rows of the page are fetched and joined.
-      const pageQuery = queryReadings(orgId, await resolvePeople(orgId, filter))
+      const pageQuery = queryReadings(orgId, await resolvePeople(orgId, filter), selectListIndex)
         .select('sequence_number')
         .modify(orderByTime, 'desc')
         .limit(limit);
@@ -84,12 +95,10 @@ export function createReadingSearchRepository(database) {
     async countByDate(orgId, filter) {
       const resolvedFilter = await resolvePeople(orgId, filter);
       const [readingCounts, feverCounts] = await Promise.all([
-        groupByDate(queryReadings(orgId, resolvedFilter))
-          .count({ count: '*' })
-          .orderBy('local_date'),
+        queryDates(orgId, resolvedFilter).count({ count: '*' }).orderBy('local_date'),
         filter.isFever === false
           ? []
-          : groupByDate(queryReadings(orgId, { ...resolvedFilter, isFever: true })).countDistinct({
+          : queryDates(orgId, { ...resolvedFilter, isFever: true }).countDistinct({
               count: 'person_id',
             }),
       ]);

@@ -21,12 +21,16 @@ export function createReminderJobHandler({ repositories, mailer, clock, config }
   return {
     /** Sends nothing when the reminder became obsolete while the job was queued. */
     async run({ orgId, personId, localDate }) {
-      const [organisation, person, readings] = await Promise.all([
+      const [organisation, person, [rosterPerson]] = await Promise.all([
         repositories.organisations.findById(orgId),
         repositories.people.findById(orgId, personId),
-        repositories.roster.listReadings(orgId, localDate, [personId]),
+        repositories.roster.listPeople(orgId, localDate, {
+          personId,
+          hasReading: false,
+          hasAbsence: false,
+        }),
       ]);
-      if (person?.status !== 'active' || !person.email || readings.length > 0) return;
+      if (!rosterPerson?.email) return;
       if (getLocalDate(clock.now(), organisation.timezone) !== localDate) return;
       await mailer.send(createMessage(person, organisation));
     },

@@ -4,17 +4,17 @@ import { assertFound } from '../errors.js';
 import { createPage, decodeCursor } from '../http/paging.js';
 import { consumeRateLimit } from '../http/rateLimit.js';
 import { enqueueJobs } from '../jobs/jobQueue.js';
+import { REPORTS_PER_PERSON } from '../rateLimits.js';
 import { REPORT_JOB } from './reportJob.js';
 
 const MAX_REPORT_DAY_COUNT = 31;
-const REPORT_RATE_LIMIT = { keyPrefix: 'report', points: 60, duration: 3600 };
 
 function omitSequenceNumber({ sequenceNumber, ...report }) {
   return report;
 }
 
 export function createReportService({ repositories, runInTransaction, createRateLimiter, clock }) {
-  const rateLimiter = createRateLimiter(REPORT_RATE_LIMIT);
+  const rateLimiter = createRateLimiter(REPORTS_PER_PERSON);
 
   async function getReport({ orgId }, id) {
     return assertFound(await repositories.reports.findById(orgId, id), 'Report', id);

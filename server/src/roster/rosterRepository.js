@@ -1,124 +1,79 @@
-import { whereContains } from '../database/textSearch.js';
-import { orderByTime, parseReadingRow } from '../readings/readingRows.js';
+import { applyRosterFilter, IS_OWN_GROUP_ADMIN } from './rosterFilter.js';
 
-const IS_OWN_GROUP_ADMIN = `exists (select 1 from group_admins
-  where group_admins.group_id = people.group_id and group_admins.person_id = people.id)`;
-const DAY_READINGS = `select 1 from readings force index (readings_by_person)
-  where person_id = people.id and local_date = :localDate and deleted = false`;
-const HAS_READING = `exists (${DAY_READINGS})`;
-const HAS_FEVER = `exists (${DAY_READINGS} and is_fever = true)`;
-const HAS_HIGH_RISK_ITINERARY = `exists (select 1 from itineraries
-  where itineraries.person_id = people.id and high_risk = true and deleted = false
-    and itineraries.start_date <= :localDate and itineraries.end_date >= :localDate)`;
+// One row per reading of the day, or one row for a person without a reading.
+const DETAILS_QUERY = `
+  select p.*, a.start_date, a.end_date, a.reason, r.id as reading_id, r.value_c, r.method,
+    r.measured_at, r.symptoms, r.is_fever, r.is_proxy, r.entered_by_id, e.name as entered_by_name,
+    exists (select 1 from itineraries i
+      where i.person_id = p.id and i.high_risk = true and i.deleted = false
+        and i.start_date <= :localDate and i.end_date >= :localDate) as has_high_risk_itinerary
+  from :people p
+  left join absences a
+    on a.person_id = p.id and a.start_date <= :localDate and a.end_date >= :localDate
+  left join readings r force index (readings_by_person)
+    on r.person_id = p.id and r.local_date = :localDate and r.deleted = false
+  left join people e on e.id = r.entered_by_id
+  order by p.name, p.id, r.measured_at desc, r.sequence_number desc`;
 
-function joinAbsence(query, localDate) {
-  query.joinRaw(
-    `left join absences on absences.person_id = people.id
-      and absences.start_date <= :localDate and absences.end_date >= :localDate`,
-    { localDate },
-  );
-}
+const GROUP_QUERY = `
+  select name, daily_deadline as dailyDeadline, measurement_weekdays as measurementWeekdays,
+    (select count(*) from people
+      where org_id = :orgId and group_id = :groupId and status = 'invited') as invitedCount
+  from person_groups
+  where org_id = :orgId and id = :groupId and deleted_at is null`;
 
-/** Requires the SQL `condition` to equal `expected`, unless `expected` is undefined. */
-function whereCondition(query, condition, expected, bindings = {}) {
-  if (expected !== undefined) query.whereRaw(expected ? condition : `not ${condition}`, bindings);
-}
-
-function whereRosterGroup(query, rosterGroupId) {
-  if (rosterGroupId === null) {
-    query.whereRaw(`(people.group_id is null or ${IS_OWN_GROUP_ADMIN})`);
-  } else {
-    query.where('people.group_id', rosterGroupId).whereRaw(`not ${IS_OWN_GROUP_ADMIN}`);
-  }
-}
-
-function whereRequired(query, isRequired, exemptGroupIds) {
-  if (isRequired) {
-    query.where((condition) =>
-      condition.whereNull('people.group_id').orWhereNotIn('people.group_id', exemptGroupIds),
-    );
-  } else {
-    query.whereIn('people.group_id', exemptGroupIds);
-  }
-}
-
-function applyFilter(query, localDate, filter) {
-  const { rosterGroupId, joinedBy, isRequired, search, after, limit } = filter;
-  if (rosterGroupId !== undefined) whereRosterGroup(query, rosterGroupId);
-  if (!rosterGroupId) {
-    query.whereRaw(`(role <> 'chiefAdmin' or people.group_id is not null or ${HAS_READING})`, {
-      localDate,
-    });
-  }
-  if (joinedBy) query.where('joined_date', '<=', joinedBy);
-  whereCondition(query, HAS_READING, filter.hasReading, { localDate });
-  whereCondition(query, HAS_FEVER, filter.hasFever, { localDate });
-  whereCondition(query, '(absences.id is not null)', filter.hasAbsence);
-  if (isRequired !== undefined) whereRequired(query, isRequired, filter.exemptGroupIds);
-  if (search) whereContains(query, ['people.name', 'people.reference_number'], search);
-  if (after) {
-    const [name, id] = after;
-    query.whereRaw('(name > :name or (name = :name and people.id > :id))', { name, id });
-  }
-  if (limit) query.limit(limit);
-}
-
-function parsePersonRow({ startDate, endDate, reason, hasHighRiskItinerary, ...person }) {
+function toPerson(row) {
   return {
-    ...person,
-    absence: reason && { startDate, endDate, reason },
-    hasHighRiskItinerary: Boolean(hasHighRiskItinerary),
+    id: row.id,
+    name: row.name,
+    email: row.email,
+    referenceNumber: row.reference_number,
+    groupId: row.group_id,
+    lastRemindedAt: row.last_reminded_at,
+    absence: row.reason && { startDate: row.start_date, endDate: row.end_date, reason: row.reason },
+    hasHighRiskItinerary: Boolean(row.has_high_risk_itinerary),
+    readings: [],
+  };
+}
+
+function toReading(row) {
+  return {
+    id: row.reading_id,
+    valueC: row.value_c,
+    method: row.method,
+    measuredAt: row.measured_at,
+    symptoms: JSON.parse(row.symptoms),
+    isFever: row.is_fever,
+    isProxy: row.is_proxy,
+    enteredById: row.entered_by_id,
+    enteredByName: row.entered_by_name,
   };
 }
 
 export function createRosterRepository(database) {
   return {
     /**
-     * Lists the people who are counted on `localDate`, by name. `filter.rosterGroupId` selects one
-     * roster, or the people on no roster when null.
+     * Lists the people who are counted on `localDate` by name, each with the day's `readings`,
+     * newest first. `filter.rosterGroupId` selects one roster, or the people on no roster when null.
      */
     async listPeople(orgId, localDate, filter) {
-      const rows = await database('people')
-        .modify(joinAbsence, localDate)
-        .where({ 'people.org_id': orgId, status: 'active' })
-        .modify(applyFilter, localDate, filter)
-        .orderBy(['name', 'people.id'])
-        .select('people.id', 'name', 'email', 'reason', {
-          referenceNumber: 'reference_number',
-          groupId: 'people.group_id',
-          lastRemindedAt: 'last_reminded_at',
-          startDate: 'absences.start_date',
-          endDate: 'absences.end_date',
-          hasHighRiskItinerary: database.raw(HAS_HIGH_RISK_ITINERARY, { localDate }),
-        });
-      return rows.map(parsePersonRow);
+      const peopleQuery = database('people')
+        .where({ org_id: orgId, status: 'active' })
+        .modify(applyRosterFilter, filter, { orgId, localDate })
+        .select('id', 'name', 'email', 'reference_number', 'group_id', 'last_reminded_at');
+      const [rows] = await database.raw(DETAILS_QUERY, { people: peopleQuery, localDate });
+      const people = [];
+      for (const row of rows) {
+        if (people.at(-1)?.id !== row.id) people.push(toPerson(row));
+        if (row.reading_id) people.at(-1).readings.push(toReading(row));
+      }
+      return people;
     },
 
-    /** Lists the non-deleted readings of `personIds` on `localDate`, newest first. */
-    async listReadings(orgId, localDate, personIds) {
-      const rows = await database
-        .fromRaw('readings force index (readings_by_person)')
-        .leftJoin('people', 'people.id', 'entered_by_id')
-        .where({ 'readings.org_id': orgId, local_date: localDate, deleted: false })
-        .whereIn('person_id', personIds)
-        .modify(orderByTime, 'desc')
-        .select('readings.id', 'method', 'symptoms', {
-          personId: 'person_id',
-          valueC: 'value_c',
-          measuredAt: 'measured_at',
-          isFever: 'is_fever',
-          isProxy: 'is_proxy',
-          enteredById: 'entered_by_id',
-          enteredByName: 'people.name',
-        });
-      return rows.map(parseReadingRow);
-    },
-
-    async countInvited(orgId, groupId) {
-      const [{ count }] = await database('people')
-        .where({ org_id: orgId, group_id: groupId, status: 'invited' })
-        .count({ count: '*' });
-      return count;
+    /** Returns the group's name and schedule, and the number of its invited people. */
+    async findGroup(orgId, groupId) {
+      const [[group]] = await database.raw(GROUP_QUERY, { orgId, groupId });
+      return group && { ...group, measurementWeekdays: JSON.parse(group.measurementWeekdays) };
     },
 
     /** Groups the active and invited people by every fact that decides how they are counted. */
@@ -129,18 +84,23 @@ export function createRosterRepository(database) {
         .groupBy('person_id')
         .select('person_id')
         .max({ has_fever: 'is_fever' });
+      const absentPeople = database('absences')
+        .where('org_id', orgId)
+        .whereRaw('start_date <= :localDate and end_date >= :localDate', { localDate })
+        .distinct('person_id', 'reason');
       const facts = {
         status: 'status',
         groupId: 'people.group_id',
         isChiefAdmin: database.raw("role = 'chiefAdmin'"),
-        isOwnGroupAdmin: database.raw(IS_OWN_GROUP_ADMIN),
+        isOwnGroupAdmin: database.raw(`role <> 'member' and ${IS_OWN_GROUP_ADMIN}`),
         hasReading: database.raw('measured.person_id is not null'),
         hasFever: 'measured.has_fever',
-        absenceReason: 'absences.reason',
+        absenceReason: 'absent.reason',
       };
-      const rows = await database('people')
+      const rows = await database
+        .fromRaw('people force index (people_by_group)')
         .leftJoin(measuredPeople.as('measured'), 'measured.person_id', 'people.id')
-        .modify(joinAbsence, localDate)
+        .leftJoin(absentPeople.as('absent'), 'absent.person_id', 'people.id')
         .where('people.org_id', orgId)
         .whereNot('status', 'deactivated')
         .groupBy(Object.keys(facts))

@@ -43,16 +43,18 @@ export function getRemindedAt(lastRemindedAt, localDate, timezone) {
 
 /** Returns the schedule of `group` on `localDate`, in the form that `createRosterEntry` takes. */
 export function getSchedule(group, localDate, timezone) {
-  const isRequired = isMeasurementDay(group, localDate);
   return {
+    localDate,
+    timezone,
     groupName: group?.name ?? null,
-    isRequired,
-    deadlineAt: group && isRequired ? getDeadlineAt(group, localDate, timezone) : null,
+    isRequired: isMeasurementDay(group, localDate),
+    deadlineAt: group ? getDeadlineAt(group, localDate, timezone) : null,
   };
 }
 
-/** Builds one roster row from a person and their `readings` of the day, newest first. */
-export function createRosterEntry(person, readings, schedule, { localDate, timezone }) {
+/** Builds one roster row from a person with their `readings` of the day, newest first. */
+export function createRosterEntry(person, schedule) {
+  const { readings } = person;
   return {
     id: person.id,
     name: person.name,
@@ -69,8 +71,8 @@ export function createRosterEntry(person, readings, schedule, { localDate, timez
     maxValueC: readings.length > 0 ? Math.max(...readings.map(({ valueC }) => valueC)) : null,
     readings,
     absence: person.absence,
-    deadlineAt: schedule.deadlineAt,
-    remindedAt: getRemindedAt(person.lastRemindedAt, localDate, timezone),
+    deadlineAt: schedule.isRequired ? schedule.deadlineAt : null,
+    remindedAt: getRemindedAt(person.lastRemindedAt, schedule.localDate, schedule.timezone),
     hasHighRiskItinerary: person.hasHighRiskItinerary,
   };
 }

@@ -6,66 +6,51 @@ import {
   countStatuses,
   createRosterEntry,
   FACTS_BY_STATUS,
-  getDeadlineAt,
   getSchedule,
   isMeasurementDay,
 } from './rosterRules.js';
 
 const NO_ROSTER_GROUP_ID = 'none';
 
-export function createRosterService({ repositories, clock }) {
-  async function createEntries({ orgId, organisation: { timezone } }, localDate, people, groups) {
-    const personIds = people.map(({ id }) => id);
-    const readingsByPersonId = new Map(personIds.map((id) => [id, []]));
-    const readings = await repositories.roster.listReadings(orgId, localDate, personIds);
-    for (const { personId, ...reading } of readings) {
-      readingsByPersonId.get(personId).push(reading);
-    }
-
-    const schedulesByGroupId = new Map();
-    for (const groupId of new Set(people.map((person) => person.groupId))) {
-      const group = groups.find(({ id }) => id === groupId);
-      schedulesByGroupId.set(groupId, getSchedule(group, localDate, timezone));
-    }
-
-    return people.map((person) =>
-      createRosterEntry(
-        person,
-        readingsByPersonId.get(person.id),
-        schedulesByGroupId.get(person.groupId),
-        { localDate, timezone },
-      ),
-    );
+function createEntries(people, groups, localDate, timezone) {
+  const schedulesByGroupId = new Map();
+  for (const groupId of new Set(people.map((person) => person.groupId))) {
+    const group = groups.find(({ id }) => id === groupId);
+    schedulesByGroupId.set(groupId, getSchedule(group, localDate, timezone));
   }
+  return people.map((person) => createRosterEntry(person, schedulesByGroupId.get(person.groupId)));
+}
 
+export function createRosterService({ repositories, clock }) {
   async function getRoster(caller, groupId) {
     const { orgId, organisation } = caller;
     const localDate = getLocalDate(clock.now(), organisation.timezone);
-    const [group, people, invitedCount] = await Promise.all([
-      repositories.groups.findById(orgId, groupId),
+    const [group, people] = await Promise.all([
+      repositories.roster.findGroup(orgId, groupId),
       repositories.roster.listPeople(orgId, localDate, { rosterGroupId: groupId }),
-      repositories.roster.countInvited(orgId, groupId),
     ]);
     assertFound(group, 'Group', groupId);
     assertCanManageGroup(caller, groupId);
 
-    const entries = await createEntries(caller, localDate, people, [group]);
+    const schedule = getSchedule(group, localDate, organisation.timezone);
+    const entries = people.map((person) => createRosterEntry(person, schedule));
     return {
       groupId,
       groupName: group.name,
       localDate,
       dailyDeadline: group.dailyDeadline,
       measurementWeekdays: group.measurementWeekdays,
-      isMeasurementDay: isMeasurementDay(group, localDate),
-      deadlineAt: getDeadlineAt(group, localDate, organisation.timezone),
-      invitedCount,
+      isMeasurementDay: schedule.isRequired,
+      deadlineAt: schedule.deadlineAt,
+      invitedCount: group.invitedCount,
       counts: countStatuses(entries),
       people: entries,
     };
   }
 
   async function getOrganisationRoster(caller, query) {
-    const today = getLocalDate(clock.now(), caller.organisation.timezone);
+    const { timezone } = caller.organisation;
+    const today = getLocalDate(clock.now(), timezone);
     const { date: localDate = today, groupId, measurementStatus, hasFever, limit } = query;
     if (localDate > today) {
       throw new ApiError('invalid_date_range', `date is after ${today}`, { field: 'date' });
@@ -92,7 +77,7 @@ export function createRosterService({ repositories, clock }) {
       limit: limit + 1,
     });
     const { items, nextCursor } = createPage(people, limit, ({ name, id }) => [name, id]);
-    return { items: await createEntries(caller, localDate, items, groups), nextCursor };
+    return { items: createEntries(items, groups, localDate, timezone), nextCursor };
   }
 
   return { getRoster, getOrganisationRoster };

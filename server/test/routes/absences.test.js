@@ -54,6 +54,20 @@ describe('PUT /people/:id/absence', () => {
     ]);
   });
 
+  it('ends an absence that was queued offline before one that was set since', async () => {
+    const { people } = await createSchool(server);
+    const { body: current } = await putAbsence(server, people.chief, people.mei, {
+      endDate: '2026-03-13',
+    });
+
+    const { body } = await putAbsence(server, people.admin, people.mei, {
+      startDate: '2026-03-09',
+    });
+
+    expect(body.endDate).toBe(YESTERDAY);
+    expect(await getAbsence(people.mei)).toEqual(current);
+  });
+
   it('keeps one absence when the request arrives five times at once', async () => {
     const { people } = await createSchool(server);
 

@@ -114,6 +114,27 @@ describe('fever alerts', () => {
     },
   );
 
+  it('leaves out an administrator without a sign-in', async () => {
+    const { people } = await createSchool(server, {
+      people: { admin: { role: 'groupAdmin', group: 'a', hasAccount: false } },
+    });
+    await recordReading(server, people.mei, FEVER);
+
+    await runJobsAfter(2 * MINUTE_MS);
+
+    expect(listRecipientKeys(people)).toEqual(['chief']);
+  });
+
+  it('follows a person who changes group during the delay', async () => {
+    const { people, groups } = await createSchool(server);
+    await recordReading(server, people.mei, FEVER);
+    await updatePerson(server, people.mei, { groupId: groups.b.id });
+
+    await runJobsAfter(2 * MINUTE_MS);
+
+    expect(listRecipientKeys(people)).toEqual(['chief', 'otherAdmin']);
+  });
+
   it('emails the chief administrators about a person without a group', async () => {
     const { people } = await createSchool(server, { people: { cook: {} } });
     await recordReading(server, people.cook, FEVER);

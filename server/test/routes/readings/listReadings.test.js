@@ -60,6 +60,16 @@ describe('GET /readings filters', () => {
     expect(body.items).toHaveLength(1);
   });
 
+  it.each([
+    ["O'Neill", 'o’n'],
+    ['O’Neill', "o'n"],
+  ])('finds %s by %s', async (name, search) => {
+    const { people } = await createSchool(server, { people: { mei: { name } } });
+    await recordReading(server, people.mei);
+
+    expect(await listReadings(server, people.chief, { search })).toHaveLength(1);
+  });
+
   it('filters by the group at the time of entry', async () => {
     const { people, groups } = await createSchoolWithReadings();
     await updatePerson(server, people.zoe, { groupId: groups.a.id });
@@ -74,8 +84,8 @@ describe('GET /readings filters', () => {
     expect(await listValues(people.chief, { personId: people.zoe.id })).toEqual([37.9]);
   });
 
-  it('finds the readings of a search that matches over 100 people', async () => {
-    const namesakes = Array.from({ length: 110 }, (_, index) => [
+  it('finds the readings of a search that matches over 500 people', async () => {
+    const namesakes = Array.from({ length: 510 }, (_, index) => [
       `pupil${index}`,
       { name: `Kim ${index}`, group: 'b', hasAccount: false },
     ]);
