@@ -1,5 +1,3 @@
-import { useDispatch } from 'react-redux';
-
 import ForgotPasswordLink from '../components/account/ForgotPasswordLink';
 import NewPasswordField from '../components/account/NewPasswordField';
 import TextField from '../components/form/TextField';
@@ -7,11 +5,9 @@ import SettingsForm from '../components/settings/SettingsForm';
 import Banner from '../components/status/Banner';
 import { useMe } from '../hooks/useMe';
 import { useChangePasswordMutation } from '../store/endpoints/accountApi';
-import { replaceTokens } from '../store/session/sessionThunks';
 import { changePasswordSchema } from '../utils/accountSchemas';
 
 const ChangePasswordScreen = () => {
-  const dispatch = useDispatch();
   const { person } = useMe();
   const [changePassword] = useChangePasswordMutation();
 
@@ -23,7 +19,7 @@ const ChangePasswordScreen = () => {
       defaultValues={{ currentPassword: '', newPassword: '' }}
       errorFields={{ invalid_credentials: 'currentPassword' }}
       errorMessages={{ invalid_credentials: 'That isn’t your current password.' }}
-      onSubmit={async (values) => dispatch(replaceTokens(await changePassword(values).unwrap()))}
+      onSubmit={(values) => changePassword(values).unwrap()}
     >
       {(form) => (
         <>

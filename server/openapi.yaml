@@ -467,7 +467,7 @@ paths:
     post:
       operationId: changePassword
       summary: Change the password
-      description: Ends every sign-in and returns a new one.
+      description: Ends the account's other sign-ins.
       requestBody:
         required: true
         content:
@@ -480,11 +480,7 @@ paths:
                 currentPassword: { $ref: '#/components/schemas/Password' }
                 newPassword: { $ref: '#/components/schemas/NewPassword' }
       responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TokenPair' }
+        '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
   /organisation:
     patch:

@@ -29,7 +29,8 @@ export function createMemorySessionRepository(tables) {
     insert: (session) => insertRows(sessions, [session]),
     update: (id, changes) => updateRows(sessions, { id }, changes),
     deleteById: (id) => deleteRows(sessions, { id }),
-    deleteByAccount: (accountId) => deleteRows(sessions, { accountId }),
+    deleteByAccount: (accountId, keptSessionId) =>
+      deleteRows(sessions, (row) => row.accountId === accountId && row.id !== keptSessionId),
     insertRefreshToken: (refreshToken) => insertRows(refreshTokens, [refreshToken]),
     findRefreshToken: (tokenHash) => findRow(refreshTokens, { tokenHash }),
     markRefreshTokenUsed: (id, usedAt) => updateRows(refreshTokens, { id }, { usedAt }),

@@ -4,8 +4,16 @@ import { FAILED_LOGINS_PER_EMAIL, FAILED_LOGINS_PER_IP } from '../rateLimits.js'
 import { normaliseEmail } from './emails.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 
-export function createInvalidCredentialsError() {
+function createInvalidCredentialsError() {
   return new ApiError('invalid_credentials', 'The email and password do not match an account');
+}
+
+/** Locks `account`, and refuses it when its password was replaced after it had been checked. */
+export async function lockCheckedAccount(transaction, account) {
+  const lockedAccount = await transaction.accounts.lockById(account.id);
+  if (lockedAccount?.passwordHash !== account.passwordHash) {
+    throw createInvalidCredentialsError();
+  }
 }
 
 async function isCorrectPassword(account, password) {

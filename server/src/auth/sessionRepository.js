@@ -53,7 +53,13 @@ export function createSessionRepository(database) {
     insert: (session) => database('sessions').insert(toRow(session)),
     update: (id, changes) => database('sessions').where({ id }).update(toRow(changes)),
     deleteById: (id) => database('sessions').where({ id }).delete(),
-    deleteByAccount: (accountId) => database('sessions').where({ account_id: accountId }).delete(),
+
+    deleteByAccount(accountId, keptSessionId = null) {
+      return database('sessions')
+        .where({ account_id: accountId })
+        .whereNot({ id: keptSessionId })
+        .delete();
+    },
 
     insertRefreshToken: (refreshToken) => database('refresh_tokens').insert(toRow(refreshToken)),
 

@@ -1,6 +1,6 @@
 import { addMilliseconds } from '../dates.js';
 import { ApiError } from '../errors.js';
-import { createCredentialChecker, createInvalidCredentialsError } from './credentialChecker.js';
+import { createCredentialChecker, lockCheckedAccount } from './credentialChecker.js';
 import { createTokenIssuer, SESSION_LIFETIME_MS } from './tokenIssuer.js';
 import { hashToken } from './tokens.js';
 
@@ -42,11 +42,7 @@ export function createSessionService(dependencies) {
         throw new ApiError('account_deactivated', 'The account is deactivated');
       }
       return runInTransaction(async (transaction) => {
-        // A reset that committed during the password check must also end this sign-in.
-        const lockedAccount = await transaction.accounts.lockById(account.id);
-        if (lockedAccount?.passwordHash !== account.passwordHash) {
-          throw createInvalidCredentialsError();
-        }
+        await lockCheckedAccount(transaction, account);
         return tokenIssuer.startSession(transaction, account);
       });
     },

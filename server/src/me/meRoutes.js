@@ -17,6 +17,7 @@ export function addMeRoutes(router, meService, accountDeletionService) {
 
   router.post('/me/password', async (request, response) => {
     const input = { ...request.body, ipAddress: getIpAddress(request) };
-    response.json(await meService.changePassword(request.caller, input));
+    await meService.changePassword(request.caller, input);
+    response.status(204).end();
   });
 }

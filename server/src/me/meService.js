@@ -1,7 +1,6 @@
-import { createCredentialChecker } from '../auth/credentialChecker.js';
+import { createCredentialChecker, lockCheckedAccount } from '../auth/credentialChecker.js';
 import { hashPassword } from '../auth/passwords.js';
 import { replacePassword } from '../auth/replacePassword.js';
-import { createTokenIssuer } from '../auth/tokenIssuer.js';
 import { assertFound } from '../errors.js';
 import { toPersonView } from '../people/personView.js';
 
@@ -12,7 +11,6 @@ function toGroupSchedule({ id, name, dailyDeadline, measurementWeekdays }) {
 export function createMeService(dependencies) {
   const { repositories, runInTransaction } = dependencies;
   const credentialChecker = createCredentialChecker(dependencies);
-  const tokenIssuer = createTokenIssuer(dependencies);
 
   async function getMe({ orgId, personId, groupId, administeredGroupIds }) {
     const groupIds = groupId ? [groupId, ...administeredGroupIds] : administeredGroupIds;
@@ -45,9 +43,9 @@ export function createMeService(dependencies) {
       const attempt = { password: currentPassword, ipAddress };
       const account = await credentialChecker.checkCallerPassword(caller, attempt);
       const passwordHash = await hashPassword(newPassword);
-      return runInTransaction(async (transaction) => {
-        await replacePassword(transaction, account.id, passwordHash);
-        return tokenIssuer.startSession(transaction, account);
+      await runInTransaction(async (transaction) => {
+        await lockCheckedAccount(transaction, account);
+        await replacePassword(transaction, account.id, passwordHash, caller.sessionId);
       });
     },
   };

@@ -97,6 +97,17 @@ describe('concurrent requests', () => {
     await server.withToken(tokens.accessToken).get('/me').expect(401);
   });
 
+  it('either reset a password or change it, never both', async () => {
+    const { chief } = (await server.createOrganisation()).people;
+    const token = await requestResetToken(chief);
+    const input = { currentPassword: chief.password, newPassword: 'another new password' };
+    const responses = await Promise.all([
+      server.anonymous.post('/auth/reset', { token, password: NEW_PASSWORD }),
+      server.as(chief).post('/me/password', input),
+    ]);
+    expect(responses.filter(({ ok }) => ok)).toHaveLength(1);
+  });
+
   it('all succeed when they refresh with one token', async () => {
     const { body: tokens } = await login((await server.createOrganisation()).people.chief);
     const refresh = () =>
