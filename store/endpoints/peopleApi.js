@@ -23,8 +23,6 @@ const createImportRequest = ({ bytes, ...params }) => ({
   method: 'post',
   url: '/people/import',
   params,
-  // axios leaves the colon of dailyDeadline unencoded by default, which the server refuses.
-  paramsSerializer: { encode: encodeURIComponent },
   data: bytes,
   headers: { 'Content-Type': 'application/octet-stream' },
   timeout: BULK_REQUEST_TIMEOUT_MS,
