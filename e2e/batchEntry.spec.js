@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createClassPeople } from '../test/rosterFactories';
 import { pickDateTime, setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, getHeading, getRow, getTab, startBatchEntry } from './support/roster';
+import { getButton, getHeading, getRow, getTab } from './support/locators';
+import { startBatchEntry } from './support/roster';
 
 const CLASS_SIZE = 30;
 const INDEXES = Array.from({ length: CLASS_SIZE }, (_, index) => index);

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createMemberScenario, pressKeys, recordTemperature } from './support/recording';
 import { getRecordRows } from './support/records';
-import { getButton } from './support/roster';
 
 test("a member's fever and a proxy reading both reach the chief administrator's Records", async ({
   server,

@@ -2,7 +2,6 @@ import { getAppLink } from '../test/testServer';
 import {
   createSchool,
   expectHome,
-  getField,
   getLatestMail,
   NEW_PASSWORD,
   sendInvitation,
@@ -12,7 +11,7 @@ import {
 import { openLink } from './support/device';
 import { expect } from './support/fixtures';
 import { getLinkUrl, test } from './support/laptop';
-import { getButton, getHeading } from './support/roster';
+import { getButton, getField, getHeading } from './support/locators';
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -8,8 +8,8 @@ import {
   openHistory,
   replaceValue,
 } from './support/history';
+import { getButton, getHeading } from './support/locators';
 import { createMemberScenario, listReadings, recordTemperature } from './support/recording';
-import { getButton, getHeading } from './support/roster';
 
 const openOwnReading = async (page, value) => {
   await openHistory(page);

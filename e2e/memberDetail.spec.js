@@ -7,8 +7,8 @@ import {
   openMember,
   patchReading,
 } from './support/history';
+import { getButton, getHeading, getRow } from './support/locators';
 import { createMemberScenario, listReadings, pressKeys } from './support/recording';
-import { getButton, getHeading, getRow } from './support/roster';
 
 test('an offline proxy reading reaches the member, labelled with the role', async ({
   server,

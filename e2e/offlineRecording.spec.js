@@ -1,12 +1,12 @@
 import { setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getRow, getTab } from './support/locators';
 import {
   createMemberScenario,
   listReadings,
   recordRejectedReadings,
   recordTemperature,
 } from './support/recording';
-import { getButton, getHeading, getRow, getTab } from './support/roster';
 
 const waitUntilCached = (page, text) =>
   page.waitForFunction((value) => Object.values(localStorage).join().includes(value), text);

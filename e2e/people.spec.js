@@ -3,13 +3,13 @@ import {
   createEmail,
   createSchool,
   expectHome,
-  getField,
   getLatestMail,
   NEW_PASSWORD,
   submitForm,
 } from './support/accounts';
 import { setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getRow } from './support/locators';
 import {
   confirmRowAction,
   expectSnackbar,
@@ -18,7 +18,6 @@ import {
   selectRadio,
   startAddingPeople,
 } from './support/people';
-import { getButton, getHeading, getRow } from './support/roster';
 
 test('an invited member joins and is active under their group', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation({ groups: { a: { name: 'Class 7B' } } });

@@ -1,13 +1,13 @@
-import { createEmail, getField, getLatestMail, submitForm } from './support/accounts';
+import { createEmail, getLatestMail, submitForm } from './support/accounts';
 import { pickFile } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getTab } from './support/locators';
 import {
   createCsvFile,
   openPeopleTab,
   previewPastedRows,
   startAddingPeople,
 } from './support/people';
-import { getButton, getHeading, getTab } from './support/roster';
 
 const CLASS_COUNT = 25;
 const PUPIL_COUNT = 775;

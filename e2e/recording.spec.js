@@ -1,12 +1,12 @@
 import { getReminders, pickDateTime, tapReminder } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getTab } from './support/locators';
 import {
   createMemberScenario,
   listReadings,
   pressKeys,
   recordTemperature,
 } from './support/recording';
-import { getButton, getHeading, getTab } from './support/roster';
 
 /** Counts the taps that reach the page from now on. */
 const startTapCounter = async (page) => {

@@ -1,7 +1,7 @@
 import { pickDateTime } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createRecordsScenario, getRecordRows } from './support/records';
-import { getButton } from './support/roster';
 
 const openRecords = async (openApp, person) => {
   const page = await openApp(person);

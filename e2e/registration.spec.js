@@ -2,7 +2,6 @@ import {
   createEmail,
   createSchool,
   expectHome,
-  getField,
   getLatestMail,
   NEW_PASSWORD,
   openSettings,
@@ -12,7 +11,7 @@ import {
 import { openLink, setOnline } from './support/device';
 import { expect } from './support/fixtures';
 import { getLinkUrl, test } from './support/laptop';
-import { getButton, getHeading } from './support/roster';
+import { getButton, getField, getHeading } from './support/locators';
 
 const REGISTRATION_LINK = 'thermoroll://register';
 

@@ -2,8 +2,8 @@ import { parse } from 'csv-parse/sync';
 
 import { pickDateTime, setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createRecordsScenario } from './support/records';
-import { getButton } from './support/roster';
 
 const openExport = async (openApp, person) => {
   const page = await openApp(person);

@@ -1,8 +1,9 @@
 import { createClassPeople } from '../test/rosterFactories';
 import { setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getRow, getTab } from './support/locators';
 import { dropResponses } from './support/network';
-import { createKeyTapper, getButton, getHeading, getRow, getTab } from './support/roster';
+import { createKeyTapper } from './support/roster';
 
 const createClass = (server, { group, people, ...scenario } = {}) =>
   server.createOrganisation({

@@ -8,9 +8,9 @@ import {
 } from './support/accounts';
 import { setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 import { failRequests } from './support/network';
 import { recordTemperature } from './support/recording';
-import { getButton, getHeading } from './support/roster';
 
 const INVALID_CREDENTIALS = { code: 'invalid_credentials' };
 

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getChart, getReadingRow, openHistory } from './support/history';
-import { getButton, getTab } from './support/roster';
+import { getButton, getTab } from './support/locators';
 
 const createTwoGroups = (server) =>
   server.createOrganisation({

@@ -12,7 +12,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { openLink } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getButton, getHeading } from '../support/roster';
+import { getButton, getHeading } from '../support/locators';
 
 const captureWithText = async (page, text, name) => {
   await expect(page.getByText(text).last()).toBeVisible();

@@ -9,8 +9,8 @@ import {
   openMember,
   patchReading,
 } from '../support/history';
+import { getButton, getHeading } from '../support/locators';
 import { delayRequests, failRequests } from '../support/network';
-import { getButton, getHeading } from '../support/roster';
 
 // From yesterday backwards; null is a missed day.
 const DAILY_VALUES = [

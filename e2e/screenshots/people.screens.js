@@ -2,13 +2,13 @@ import { createEmail } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton, getHeading, getRow, getTab } from '../support/locators';
 import {
   openPeopleTab,
   previewPastedRows,
   selectRadio,
   startAddingPeople,
 } from '../support/people';
-import { getButton, getHeading, getRow, getTab } from '../support/roster';
 
 const createSchool = (server) =>
   server.createOrganisation({

@@ -1,13 +1,13 @@
 import { captureScreen } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import {
   createMemberScenario,
   pressKeys,
   recordRejectedReadings,
   recordTemperature,
 } from '../support/recording';
-import { getButton, getHeading } from '../support/roster';
 
 const RECENT_VALUES = { '04': 36.5, '05': 37.8, '06': 36.6, '08': 36.7, '09': 36.5 };
 const CONTENT = {

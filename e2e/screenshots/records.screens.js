@@ -1,9 +1,9 @@
 import { captureScreen } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { delayRequests, failRequests } from '../support/network';
 import { createRecordsScenario, getRecordRows } from '../support/records';
-import { getButton } from '../support/roster';
 
 const captureWhenVisible = async (locator, name) => {
   await expect(locator).toBeVisible();

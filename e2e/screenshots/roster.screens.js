@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getButton, getHeading, getTab, startBatchEntry } from '../support/roster';
+import { getButton, getHeading, getTab } from '../support/locators';
+import { startBatchEntry } from '../support/roster';
 
 const NAMES = {
   amara: 'Amara Diallo',

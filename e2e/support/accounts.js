@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
-
-import { getButton, getHeading } from './roster';
+import { getButton, getField, getHeading } from './locators';
 
 export const NEW_PASSWORD = 'a brand new password';
 
 export const createEmail = (localPart) => `${localPart}.${randomUUID().slice(0, 8)}@example.org`;
-
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export const getLatestMail = async (server, email) => (await server.getMail(email)).at(-1);
 

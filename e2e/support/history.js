@@ -1,6 +1,6 @@
 import { TEST_NOW } from '../../test/testServer';
+import { getButton, getTab } from './locators';
 import { pressKeys } from './recording';
-import { getButton, getTab } from './roster';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,7 +1,5 @@
 import { expect } from '@playwright/test';
-
-import { getField } from './accounts';
-import { getButton, getRow } from './roster';
+import { getButton, getField, getRow } from './locators';
 
 export const openPeopleTab = (page) => page.getByRole('tab', { name: 'People' }).click();
 

@@ -1,5 +1,5 @@
 import { setOnline } from './device';
-import { getButton } from './roster';
+import { getButton } from './locators';
 
 const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 

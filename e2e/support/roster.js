@@ -1,11 +1,4 @@
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const getTab = (page, name) => page.getByRole('tab', { name, exact: true });
-
-/** The pressable part of the roster row whose accessible name contains `text`. */
-export const getRow = (page, text) => page.getByRole('button', { name: text }).first();
-
-export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+import { getButton } from './locators';
 
 /**
  * Measures the keypad once, and resolves to a function that taps digits by their position. Unlike
