@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 
 import TemperatureChartCard from '../components/chart/TemperatureChartCard';
 import EmptyState from '../components/common/EmptyState';
@@ -13,14 +12,12 @@ import { useChartPages } from '../hooks/useChartPages';
 import { useMyReadings } from '../hooks/usePersonReadings';
 import { useRefreshWhileVisible } from '../hooks/useRefreshWhileVisible';
 import { useToday } from '../hooks/useToday';
-import { selectIsOnline } from '../store/deviceSlice';
 import { groupReadingsByDate } from '../utils/readingSections';
 
 const renderReading = ({ item }) => <ReadingRow reading={item} />;
 
 const HistoryScreen = ({ navigation }) => {
   const today = useToday();
-  const isOnline = useSelector(selectIsOnline);
   const { query, readings, countedReadings } = useMyReadings();
   const pageStatus = useChartPages(query);
   const sections = useMemo(() => groupReadingsByDate(readings, today), [readings, today]);
@@ -32,8 +29,7 @@ const HistoryScreen = ({ navigation }) => {
         query={query}
         sections={sections}
         renderItem={renderReading}
-        // SyncBanner already reports a phone that is offline, but not an unreachable server.
-        staleMessage={isOnline ? undefined : null}
+        staleMessage={null}
         header={
           <>
             <SyncBanner updatedAtMs={query.fulfilledTimeStamp} />

@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import LatestAnnouncements from '../components/announcements/LatestAnnouncements';
 import GreetingHeader from '../components/common/GreetingHeader';
@@ -19,7 +19,6 @@ import { useMe } from '../hooks/useMe';
 import { useRefreshWhileVisible } from '../hooks/useRefreshWhileVisible';
 import { useTimezoneName } from '../hooks/useTimezoneName';
 import { api } from '../store/api';
-import { selectIsOnline } from '../store/deviceSlice';
 import { syncOutbox } from '../store/outbox/outboxThunks';
 import { joinDetails } from '../utils/text';
 
@@ -27,7 +26,6 @@ const MemberHomeScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const { person, organisation, group } = useMe();
   const timezoneName = useTimezoneName();
-  const isOnline = useSelector(selectIsOnline);
   const { status, readings, query } = useDayStatus();
   useRefreshWhileVisible(query.refetch);
 
@@ -54,12 +52,7 @@ const MemberHomeScreen = ({ navigation }) => {
         onAvatarPress={() => navigation.navigate('Settings')}
       />
       <SyncBanner updatedAtMs={query.fulfilledTimeStamp} />
-      {isOnline && (
-        <StaleDataBanner
-          query={query}
-          offlineMessage="Can’t reach Thermoroll, so this may be out of date. You can still record."
-        />
-      )}
+      <StaleDataBanner query={query} offlineMessage={null} />
       {status.remindedAt && <RemindedBanner remindedAt={status.remindedAt} />}
       {status.latestReading ? (
         <LatestReadingCard

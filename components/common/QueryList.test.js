@@ -1,5 +1,8 @@
+import { configureStore } from '@reduxjs/toolkit';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
+import { deviceReducer } from '../../store/deviceSlice';
 import EmptyState from './EmptyState';
 import ListRow from './ListRow';
 import QueryList from './QueryList';
@@ -7,14 +10,18 @@ import QueryList from './QueryList';
 const PEOPLE = [{ id: 'person-1', name: 'Mei Lin' }];
 const NETWORK_ERROR = { code: 'network_error' };
 
+const store = configureStore({ reducer: { device: deviceReducer } });
+
 const createList = (query, items = []) => (
-  <QueryList
-    testID="list"
-    query={query}
-    items={items}
-    renderItem={({ item }) => <ListRow title={item.name} />}
-    empty={<EmptyState icon="people-outline" title="No people yet" />}
-  />
+  <Provider store={store}>
+    <QueryList
+      testID="list"
+      query={query}
+      items={items}
+      renderItem={({ item }) => <ListRow title={item.name} />}
+      empty={<EmptyState icon="people-outline" title="No people yet" />}
+    />
+  </Provider>
 );
 
 test('shows a skeleton while the first result loads', async () => {
@@ -44,7 +51,7 @@ test('shows the offline state when nothing is cached', async () => {
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
 
-test('keeps cached rows under a banner while offline', async () => {
+test('keeps cached rows under a banner after a network error', async () => {
   render(createList({ data: PEOPLE, error: NETWORK_ERROR }, PEOPLE));
 
   expect(await screen.findByText('Mei Lin')).toBeOnTheScreen();

@@ -1,7 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../../store/deviceSlice';
 import { createRosterSections, searchPeople } from '../../utils/rosterSections';
 import { formatInvitedCount } from '../../utils/rosterText';
 import AppText from '../common/AppText';
@@ -12,12 +10,8 @@ import RosterEmptyState from './RosterEmptyState';
 import RosterOverview from './RosterOverview';
 import RosterRow from './RosterRow';
 
-// SyncBanner reports a phone that is offline, but not a server that does not answer.
-const UNREACHABLE_MESSAGE = 'Thermoroll can’t be reached, so this may be out of date.';
-
 /** Lists the people of the selected tab or, when `searchText` is a string, all who match it. */
 const RosterList = ({ query, roster, searchText, header, onRefresh }) => {
-  const isOnline = useSelector(selectIsOnline);
   const [filter, setFilter] = useState('unmeasured');
   const [absentPerson, setAbsentPerson] = useState(null);
   const isSearching = searchText !== null;
@@ -46,7 +40,7 @@ const RosterList = ({ query, roster, searchText, header, onRefresh }) => {
         sections={sections}
         renderItem={renderItem}
         onRefresh={onRefresh}
-        staleMessage={isOnline ? UNREACHABLE_MESSAGE : null}
+        staleMessage={null}
         header={
           <>
             {header}
