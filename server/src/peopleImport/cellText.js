@@ -1,10 +1,14 @@
 // Zero-width joiners are not listed, because Persian names and emoji need them.
 const INVISIBLE_CHARACTERS = /[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu;
+// Above every field's limit, so a truncated cell is still reported as too long.
+const MAX_CELL_LENGTH = 400;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|#?n\/a|none|null)$/i;
 
 /** Returns the text that a spreadsheet shows for `value`, on one line. */
 export function cleanCell(value) {
   return String(value ?? '')
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
     .normalize('NFC')
     .replace(/\s/g, ' ')
     .replace(INVISIBLE_CHARACTERS, '')

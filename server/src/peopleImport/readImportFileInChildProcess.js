@@ -16,7 +16,8 @@ async function runReader(bytes) {
   try {
     return JSON.parse((await execution).stdout);
   } catch (error) {
-    if (!error.signal) throw error;
+    // Node aborts when its heap is full.
+    if (!execution.child.killed && error.signal !== 'SIGABRT') throw error;
     throw new ApiError('payload_too_large', 'Reading the file exceeded the memory or time limit');
   }
 }

@@ -79,6 +79,12 @@ describe('delimited text', () => {
     expect(await readLines('Name', 'Lin, Mei')).toMatchObject([{ name: 'Lin, Mei' }]);
   });
 
+  it('truncates a very long cell', async () => {
+    const [{ name }] = await readLines('Name', 'x'.repeat(100_000));
+
+    expect(name).toHaveLength(400);
+  });
+
   it('marks a row with more cells than the header', async () => {
     expect(await readLines('Name,Group', 'Lin, Mei,7A')).toMatchObject([{ hasExtraCells: true }]);
   });
