@@ -1,26 +1,15 @@
 import { version } from '../../package.json';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { connectivity } from './connectivity';
 import { filePicker } from './filePicker';
 import { createLinks } from './links';
 import { notifications } from './notifications';
-import { subscribeToWindowEvent } from './windowEvents';
 
 const createStorage = (keyPrefix) => ({
   getItem: async (key) => localStorage.getItem(keyPrefix + key),
   setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
   removeItem: async (key) => localStorage.removeItem(keyPrefix + key),
 });
-
-const connectivity = {
-  subscribe: (listener) => {
-    const notifyListener = () => listener(navigator.onLine);
-    const unsubscribeCallbacks = ['online', 'offline'].map((eventName) =>
-      subscribeToWindowEvent(eventName, notifyListener),
-    );
-    notifyListener();
-    return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
-  },
-};
 
 const doNothing = () => {};
 
