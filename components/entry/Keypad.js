@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { MIN_TARGET_SIZE, radius, spacing } from '../../theme/tokens';
-import useAppTheme from '../../theme/useAppTheme';
+import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 import { BACKSPACE_KEY, DECIMAL_KEY } from '../../utils/temperatureInput';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
-import Tappable from '../common/Tappable';
+import KeypadKey from './KeypadKey';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -16,14 +13,13 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   [DECIMAL_KEY, '0', BACKSPACE_KEY],
 ];
-const KEY_LABELS = { [DECIMAL_KEY]: 'Decimal point', [BACKSPACE_KEY]: 'Delete digit' };
 
 /** Calls `onKeyPress(key)` with a key that applyKey accepts. It belongs in a Screen's footer. */
 const Keypad = ({ onKeyPress }) => {
-  const { colors } = useAppTheme();
   const { haptics } = useDeviceServices();
   const isShortWindow = useIsShortWindow();
-  const gap = isShortWindow ? spacing.xs : spacing.sm;
+  // The gaps are the keys' padding, so that a touch between two keys still registers.
+  const padding = (isShortWindow ? spacing.xs : spacing.sm) / 2;
   const height = isShortWindow ? MIN_TARGET_SIZE : 58;
 
   const handlePress = (key) => {
@@ -32,25 +28,17 @@ const Keypad = ({ onKeyPress }) => {
   };
 
   return (
-    <View role="group" aria-label="Keypad" style={{ gap }}>
+    <View role="group" aria-label="Keypad" style={{ margin: -padding }}>
       {KEY_ROWS.map((keys) => (
-        <View key={keys[0]} style={[styles.row, { gap }]}>
+        <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (
-            <Tappable
+            <KeypadKey
               key={key}
-              aria-label={KEY_LABELS[key] ?? key}
-              hitSlop={gap / 2}
+              value={key}
+              height={height}
+              padding={padding}
               onPress={() => handlePress(key)}
-              style={[styles.key, { height, backgroundColor: colors.fill }]}
-            >
-              {key === BACKSPACE_KEY ? (
-                <Icon name="backspace-outline" size={26} />
-              ) : (
-                <AppText variant="title" weight="regular" maxFontSizeMultiplier={1.3}>
-                  {key}
-                </AppText>
-              )}
-            </Tappable>
+            />
           ))}
         </View>
       ))}
@@ -60,7 +48,6 @@ const Keypad = ({ onKeyPress }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
 });
 
 export default memo(Keypad);
