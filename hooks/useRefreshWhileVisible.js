@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { AppState } from 'react-native';
 
-const POLLING_INTERVAL_MS = 30_000;
+export const POLLING_INTERVAL_MS = 30_000;
 
 /** Calls `refetch` when the screen regains focus and, with `shouldPoll`, every 30 seconds on it. */
 export const useRefreshWhileVisible = (refetch, { shouldPoll = false } = {}) => {

@@ -27,7 +27,7 @@ const MemberHomeScreen = ({ navigation }) => {
   const { person, organisation, group } = useMe();
   const timezoneName = useTimezoneName();
   const { status, readings, query } = useDayStatus();
-  useRefreshWhileVisible(query.refetch);
+  useRefreshWhileVisible(query.refetch, { shouldPoll: true });
 
   const subtitle = joinDetails(
     group?.name,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDayStatus } from '../../hooks/useDayStatus';
 import { useMe } from '../../hooks/useMe';
+import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/tokens';
 import { formatDeadline, formatValueAndTime, getStatusTitle } from '../../utils/dayStatusText';
@@ -27,7 +28,8 @@ const CurrentUserStatusCard = () => {
   const navigation = useNavigation();
   const { person, organisation } = useMe();
   const today = useToday();
-  const { status } = useDayStatus();
+  const { status, query } = useDayStatus();
+  useRefreshWhileVisible(query.refetch, { shouldPoll: true });
   const { latestReading, highestFeverReading, remindedAt, isOverdue } = status;
   const isAlert = status.hasFever || isOverdue;
 
