@@ -1,3 +1,5 @@
+import { useSelector } from 'react-redux';
+
 import { useMe } from '../../hooks/useMe';
 import { announcementsApi } from '../../store/endpoints/announcementsApi';
 import { itinerariesApi } from '../../store/endpoints/itinerariesApi';
@@ -5,6 +7,7 @@ import { meApi } from '../../store/endpoints/meApi';
 import { readingsApi } from '../../store/endpoints/readingsApi';
 import { rosterApi } from '../../store/endpoints/rosterApi';
 import { summaryApi } from '../../store/endpoints/summaryApi';
+import { selectRecentGroupIds } from '../../store/session/sessionSlice';
 
 const POLLING = { pollingInterval: 60_000, skipPollingIfUnfocused: true };
 
@@ -19,7 +22,9 @@ const RosterSubscription = ({ groupId }) => {
  */
 const OfflineSubscriptions = () => {
   const { person, administeredGroups } = useMe();
-  const chiefAdminOnly = { skip: person.role !== 'chiefAdmin' };
+  const recentGroupIds = useSelector(selectRecentGroupIds);
+  const isChiefAdmin = person.role === 'chiefAdmin';
+  const chiefAdminOnly = { skip: !isChiefAdmin };
   const { getAnnouncements, getAnnouncementDrafts } = announcementsApi.endpoints;
 
   meApi.endpoints.getMe.useQuerySubscription(undefined, POLLING);
@@ -30,7 +35,11 @@ const OfflineSubscriptions = () => {
   getAnnouncementDrafts.useQuerySubscription(undefined, chiefAdminOnly);
   summaryApi.endpoints.getDailySummary.useQuerySubscription(undefined, chiefAdminOnly);
 
-  return administeredGroups.map(({ id }) => <RosterSubscription key={id} groupId={id} />);
+  const groupIds = new Set([
+    ...administeredGroups.map(({ id }) => id),
+    ...(isChiefAdmin ? recentGroupIds : []),
+  ]);
+  return [...groupIds].map((id) => <RosterSubscription key={id} groupId={id} />);
 };
 
 export default OfflineSubscriptions;

@@ -17,7 +17,7 @@ export const createPersistence = (storage) => {
 
   const configs = {
     device: createConfig('device', { whitelist: ['clockOffsetMs', 'lastMethod'] }),
-    session: createConfig('session', { whitelist: ['me'] }),
+    session: createConfig('session', { whitelist: ['me', 'recentGroupIds'] }),
     api: createConfig('cache', {
       whitelist: ['queries'],
       transforms: [cacheTransform],
