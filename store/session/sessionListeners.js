@@ -2,6 +2,7 @@ import { isRejectedWithValue } from '@reduxjs/toolkit';
 
 import { isAccessError } from '../../services/ApiError';
 import { api, TAG_TYPES } from '../api';
+import { clearAcknowledgedEntries } from '../outbox/outboxSlice';
 import { selectMe, selectToday } from './sessionSlice';
 
 const hasLostAccess = (me, previousMe) => {
@@ -17,16 +18,17 @@ const getEvaluationKey = (state) =>
 
 /** Keeps the cache within what the signed-in person may see, and on the current day. */
 export const addSessionListeners = (startListening) => {
-  const listenWhileSignedIn = (hasChanged, action) =>
+  const listenWhileSignedIn = (hasChanged, ...actions) =>
     startListening({
       predicate: (_action, state, previousState) =>
         Boolean(selectMe(state) && selectMe(previousState)) && hasChanged(state, previousState),
-      effect: (_action, { dispatch }) => dispatch(action),
+      effect: (_action, { dispatch }) => actions.forEach((action) => dispatch(action)),
     });
 
   listenWhileSignedIn(
     (state, previousState) => hasLostAccess(selectMe(state), selectMe(previousState)),
     api.util.resetApiState(),
+    clearAcknowledgedEntries(),
   );
 
   listenWhileSignedIn(
