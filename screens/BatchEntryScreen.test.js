@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { expectClearOfKeyboard, expectWithinSafeArea, mockSafeArea } from '../test/phoneLayout';
+import { goBack } from '../test/recordForm';
 import { renderApp, setUpTestServer } from '../test/renderApp';
 import { createClassPeople } from '../test/rosterFactories';
 import { describeStatus } from '../utils/rosterText';
@@ -20,9 +22,6 @@ const pressKeys = (digits) => {
   // One act batches the presses, as if the screen had no time to render between them.
   return act(async () => keys.forEach((key) => fireEvent.press(key)));
 };
-
-const goBack = (device) =>
-  Platform.OS === 'android' ? device.pressAndroidBack() : pressButton('Close');
 
 const openClass = async (personCount) => {
   const { people, groups } = await server.createOrganisation({
@@ -109,4 +108,38 @@ it('renders no row of a 500-person roster on a key press, the saving one include
 
   expect(await screen.findByText('Pupil 000 · 36.5 °C')).toBeOnTheScreen();
   expect(describeStatus).not.toHaveBeenCalled();
+});
+
+it('announces the saved value together with the next name', async () => {
+  await openClass(2);
+  await pressButton('Start roll call');
+
+  await pressKeys('365');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Pupil 000 · 36.5 °C. Pupil 001',
+    ),
+  );
+});
+
+it('keeps the title and actions within the safe area', async () => {
+  mockSafeArea();
+  await openClass(2);
+
+  await pressButton('Start roll call');
+
+  expectWithinSafeArea({
+    topElement: await screen.findByText(/^Roll call/),
+    bottomElement: screen.getByLabelText('Skip'),
+  });
+});
+
+it('keeps Finish above the keyboard of the name search', async () => {
+  await openClass(2);
+  await pressButton('Start roll call');
+
+  await pressButton('Pick a name');
+
+  await expectClearOfKeyboard(await screen.findByLabelText('Finish'));
 });

@@ -5,11 +5,9 @@ import { formatDistinctName, formatReferenceNumber } from '../../utils/rosterTex
 import { formatDegrees } from '../../utils/temperature';
 import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
-import useAnnouncement from '../common/useAnnouncement';
 
 /** Names the person whom the keypad belongs to. `latestReading` is one they already have today. */
 const PersonHeading = ({ person, nextPerson, latestReading, isCompact }) => {
-  useAnnouncement(formatDistinctName(person));
   const subtitle = joinDetails(
     formatReferenceNumber(person),
     latestReading && `has ${formatDegrees(latestReading.valueC)} today`,

@@ -14,6 +14,17 @@ export const describeStep = (state, step) => {
   return joinDetails(getName(state, step.personId), result);
 };
 
+/**
+ * "Amara Diallo · 36.4 °C. Ben Carter": the last step and the current person.
+ * They share one announcement, because a second one would interrupt the first.
+ */
+export const describeProgress = (state) => {
+  const step = state.steps.at(-1);
+  return [step && describeStep(state, step), state.personId && getName(state, state.personId)]
+    .filter(Boolean)
+    .join('. ');
+};
+
 /** "Amara Diallo 36.4 °C" or "the undo for Amara Diallo" */
 export const describeWrite = (state, { type, personId, record }) =>
   type === 'saveReading'
