@@ -4,7 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import ModalCountContext from './ModalCountContext';
 
-/** Hosts sheets and dialogs, and hides `children` from TalkBack while one is open. */
+/** Hosts sheets and dialogs, and hides `children` from screen readers while one is open. */
 const ModalHost = ({ children }) => {
   const [modalCount, setModalCount] = useState(0);
 
@@ -13,6 +13,7 @@ const ModalHost = ({ children }) => {
       <Portal.Host>
         <View
           collapsable={false}
+          accessibilityElementsHidden={modalCount > 0}
           importantForAccessibility={modalCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.content}
         >
