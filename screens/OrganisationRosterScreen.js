@@ -7,6 +7,7 @@ import QueryList from '../components/common/QueryList';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import SearchField from '../components/common/SearchField';
+import TimezoneNote from '../components/readings/TimezoneNote';
 import NoMatchesState from '../components/roster/NoMatchesState';
 import RosterRow from '../components/roster/RosterRow';
 import { useLocalWrites } from '../hooks/useLocalWrites';
@@ -79,6 +80,7 @@ const OrganisationRosterScreen = ({ route }) => {
           />
         ))}
       </ChipRow>
+      <TimezoneNote />
     </>
   );
 

@@ -4,6 +4,7 @@ import { createRosterSections, searchPeople } from '../../utils/rosterSections';
 import { formatInvitedCount } from '../../utils/rosterText';
 import AppText from '../common/AppText';
 import QueryList from '../common/QueryList';
+import TimezoneNote from '../readings/TimezoneNote';
 import AbsenceSheet from './AbsenceSheet';
 import NoMatchesState from './NoMatchesState';
 import RosterEmptyState from './RosterEmptyState';
@@ -45,6 +46,7 @@ const RosterList = ({ query, roster, searchText, header, onRefresh }) => {
           <>
             {header}
             {hasTabs && roster.people.length > 0 && <RosterOverview {...tabProps} />}
+            {roster?.people.length > 0 && <TimezoneNote />}
             {hasTabs && isTabEmpty && <RosterEmptyState {...tabProps} />}
           </>
         }
