@@ -91,3 +91,30 @@ it('schedules the reminder once permission is granted in the phone’s settings'
 
   await waitForFirstReminder(device, '2026-03-10T08:00Z');
 });
+
+it('cancels the reminder at sign-out', async () => {
+  const { device } = await renderMember();
+  await waitForFirstReminder(device, '2026-03-10T08:00Z');
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+
+  await pressButton('Sign out');
+
+  await screen.findByText('Welcome back');
+  expect(device.reminders).toEqual([]);
+});
+
+it('cancels the reminder when the sign-in ends on the server', async () => {
+  const { people } = await server.createOrganisation({
+    people: { mei: { reminderTime: '08:00' } },
+  });
+  const { device } = await renderApp(server, { person: people.mei });
+  await waitForFirstReminder(device, '2026-03-10T08:00Z');
+
+  await server.as(people.chief).patch(`/people/${people.mei.id}`, { status: 'deactivated' });
+  await device.setAppState('active');
+
+  await screen.findByText('Welcome back');
+  expect(device.reminders).toEqual([]);
+});
