@@ -98,7 +98,7 @@ test('signing out warns about unsent entries', async ({ server, openApp }) => {
   await openSettings(page, 'Sign out');
 
   const dialog = page.getByRole('alertdialog');
-  await expect(dialog).toContainText('1 entry has not been sent');
+  await expect(dialog).toContainText('1 item has not been sent');
   await getButton(dialog, 'Sign out').click();
   await expect(getHeading(page, 'Welcome back')).toBeVisible();
 });

@@ -15,8 +15,8 @@ const SignOutDialog = (dialogProps) => {
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
-          title={`${formatCount(unsentCount, 'entry has', 'entries have')} not been sent`}
-          message="Unsent entries stay on this phone, where nobody else can see them, until this account signs in here again."
+          title={`${formatCount(unsentCount, 'item has', 'items have')} not been sent`}
+          message="Unsent items stay on this phone, where nobody else can see them, until this account signs in here again."
         />
       )}
     </ConfirmDialog>
