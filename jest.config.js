@@ -20,6 +20,8 @@ const createProject = (platform) => {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default, all cores but one, leaves a two-core CI machine with one worker.
+  ...(process.env.CI && { maxWorkers: '100%' }),
   // The first render in a test file loads the whole app, which is slow with a cold Babel cache.
   testTimeout: 120_000,
 };

@@ -6,6 +6,8 @@ module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/servePreview.js',
   fullyParallel: true,
+  // The default, half of the cores, leaves a two-core CI machine with one worker.
+  workers: process.env.CI ? '100%' : undefined,
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
