@@ -7,14 +7,17 @@ import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 import ModalLayer from './ModalLayer';
 import ScreenHeader from './ScreenHeader';
+import useIsScreenCovered from './useIsScreenCovered';
 
 const BottomSheet = ({ isVisible, title, onDismiss, footer, isScrollable = true, children }) => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // A reminder or a link can open another screen, above which the portal would keep this sheet.
+  const isScreenCovered = useIsScreenCovered();
 
   return (
     <ModalLayer
-      isVisible={isVisible}
+      isVisible={isVisible && !isScreenCovered}
       onDismiss={onDismiss}
       keyboardOffset={-insets.bottom}
       style={[styles.layer, { paddingTop: insets.top + spacing.xl }]}

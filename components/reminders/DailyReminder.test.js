@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressDigits, recordTemperature } from '../../test/recordForm';
+import { goBack, pressButton, pressDigits, recordTemperature } from '../../test/recordForm';
 import { renderApp, setUpTestServer } from '../../test/renderApp';
 import { MAX_REMINDER_COUNT } from '../../utils/reminders';
 
@@ -65,6 +65,23 @@ it('opens the person’s own form above an open proxy form', async () => {
   await device.tapReminder();
 
   expect(await screen.findByLabelText('Temperature: empty')).toBeOnTheScreen();
+});
+
+it('hides a proxy form’s open sheet until the person’s own form is closed', async () => {
+  const { people } = await server.createOrganisation({
+    groups: { a: {} },
+    people: { admin: { role: 'groupAdmin', group: 'a' }, ben: { group: 'a' } },
+  });
+  const { device } = await renderApp(server, { person: people.admin });
+  await pressButton('Fill in for Ben');
+  await pressButton('Symptoms');
+  await screen.findByLabelText('Cough');
+
+  await device.tapReminder();
+
+  await waitFor(() => expect(screen.queryByLabelText('Cough')).toBeNull());
+  await goBack(device);
+  expect(await screen.findByLabelText('Cough')).toBeOnTheScreen();
 });
 
 it('stays off, with a link to the phone’s settings, when permission is denied', async () => {
