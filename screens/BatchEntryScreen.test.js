@@ -110,6 +110,30 @@ it('renders no row of a 500-person roster on a key press, the saving one include
   expect(describeStatus).not.toHaveBeenCalled();
 });
 
+it('keeps the person and their digits when the administrator loses another group', async () => {
+  const { people, groups } = await server.createOrganisation({
+    groups: { a: { name: 'Class A' }, b: { name: 'Class B' } },
+    people: createClassPeople(2),
+  });
+  const setOtherGroupAdmins = (adminIds) =>
+    server.as(people.chief).patch(`/groups/${groups.b.id}`, { adminIds });
+  await setOtherGroupAdmins([people.admin.id]);
+  const { services, device } = await renderApp(server, { person: people.admin });
+  await pressButton('Start roll call');
+  await pressButton('Skip');
+  await pressKeys('36');
+
+  await setOtherGroupAdmins([]);
+  await device.setAppState('active');
+  await waitFor(() =>
+    expect(services.storage.items.get('persist:session')).not.toContain(groups.b.id),
+  );
+  await screen.findByLabelText('Keypad');
+  await pressKeys('5');
+
+  expect(await screen.findByText('Pupil 001 · 36.5 °C')).toBeOnTheScreen();
+});
+
 it('announces the saved value together with the next name', async () => {
   await openClass(2);
   await pressButton('Start roll call');
