@@ -2,7 +2,7 @@ import { isChiefAdmin } from '../access/access.js';
 import { ApiError, assertFound } from '../errors.js';
 import { createPage, decodeCursor } from '../http/paging.js';
 import { insertIfAbsent } from '../sync/insertIfAbsent.js';
-import { capUpdatedAt, isStaleWrite, parseInstant } from '../sync/lastWriteWins.js';
+import { capUpdatedAt, isStaleWrite } from '../sync/lastWriteWins.js';
 
 /** Returns the editable fields of `input`, validated and trimmed. */
 function parseValues({ title, body, pinned = false, status, publishedAt }, now) {
@@ -46,22 +46,18 @@ export function createAnnouncementService({ repositories, runInTransaction, cloc
     if (!isChiefAdmin(caller)) {
       throw new ApiError('out_of_scope', 'status=draft requires the role chiefAdmin');
     }
-    const sortKey = decodeCursor(cursor, ['string', 'string']);
+    const sortKey = decodeCursor(cursor, ['instant', 'id']);
     const drafts = await announcements.listDrafts(caller.orgId, caller.personId, {
-      after: sortKey && { updatedAt: parseInstant(sortKey[0], 'cursor'), id: sortKey[1] },
+      after: sortKey && { updatedAt: sortKey[0], id: sortKey[1] },
       limit: limit + 1,
     });
     return createPage(drafts, limit, ({ updatedAt, id }) => [updatedAt, id]);
   }
 
   async function listPublished(caller, { cursor, limit }) {
-    const sortKey = decodeCursor(cursor, ['boolean', 'string', 'string']);
+    const sortKey = decodeCursor(cursor, ['boolean', 'instant', 'id']);
     const published = await announcements.listPublished(caller.orgId, caller.personId, {
-      after: sortKey && {
-        pinned: sortKey[0],
-        publishedAt: parseInstant(sortKey[1], 'cursor'),
-        id: sortKey[2],
-      },
+      after: sortKey && { pinned: sortKey[0], publishedAt: sortKey[1], id: sortKey[2] },
       limit: limit + 1,
     });
     return createPage(published, limit, ({ pinned, publishedAt, id }) => [pinned, publishedAt, id]);

@@ -29,7 +29,7 @@ export function createItineraryService({ repositories, runInTransaction, clock }
     }
     if (from && to) assertDateRange({ from, to, field: 'to' });
 
-    const sortKey = decodeCursor(cursor, ['string', 'string']);
+    const sortKey = decodeCursor(cursor, ['date', 'id']);
     const itineraries = await repositories.itineraries.listByPerson(caller.orgId, personId, {
       from,
       to,

@@ -2,6 +2,7 @@ import { isDuplicateKeyError } from '../database/errors.js';
 import { ApiError } from '../errors.js';
 import { buildGroup } from '../groups/buildGroup.js';
 import { invitePeople } from '../invitations/invitePeople.js';
+import { clearPersonalFlag, runWithOrganisationLock } from '../organisations/organisationLock.js';
 import { buildPerson } from '../people/buildPerson.js';
 import { isStoredRow, planImport } from './planImport.js';
 import { readImportFileInChildProcess } from './readImportFileInChildProcess.js';
@@ -41,19 +42,20 @@ async function storePlan(transaction, caller, { groups, plan }, options, now) {
   await transaction.people.insertMany(people);
   await transaction.groups.addAdministrators(orgId, assignments);
   await invitePeople(transaction, invitedPeople, { invitedById: caller.personId, now });
-  await transaction.organisations.update(orgId, { isPersonal: false });
+  await clearPersonalFlag(transaction, organisation);
 }
 
-export function createImportService({ repositories, runInTransaction, clock }) {
+export function createImportService(dependencies) {
+  const { repositories, clock } = dependencies;
+
   /** Returns what happens to each row of the file, and stores the valid rows unless `dryRun`. */
   async function importPeople(caller, bytes, options) {
     const rows = await readImportFileInChildProcess(bytes);
     if (options.dryRun) return (await loadPlan(repositories, caller.orgId, rows, options)).plan;
 
     try {
-      return await runInTransaction(async (transaction) => {
-        // The lock makes a concurrent import of the same file see this one's people.
-        await transaction.organisations.lockById(caller.orgId);
+      // The lock makes a concurrent import of the same file see this one's people.
+      return await runWithOrganisationLock(dependencies, caller.orgId, async (transaction) => {
         const loadedPlan = await loadPlan(transaction, caller.orgId, rows, options);
         await storePlan(transaction, caller, loadedPlan, options, clock.now());
         return loadedPlan.plan;

@@ -1,7 +1,7 @@
 import { cleanCell, foldCaseAndAccents } from './cellText.js';
 
-// These keys ignore case and accents, as the database's unique comparisons do.
-export const getGroupKey = (groupName) => foldCaseAndAccents(cleanCell(groupName));
+export const getGroupKey = (groupName) => cleanCell(groupName).toLowerCase();
+/** Ignores case and accents, as the database's unique index does. */
 export const getReferenceKey = ({ referenceNumber }) =>
   referenceNumber && foldCaseAndAccents(referenceNumber);
 

@@ -134,9 +134,15 @@ describe('groups', () => {
   });
 
   it('creates one group for several spellings', () => {
-    const rows = [{ groupName: 'Crèche' }, { name: 'Tom Baker', groupName: 'CRECHE' }];
+    const rows = [{ groupName: 'Crèche' }, { name: 'Tom Baker', groupName: 'CRÈCHE' }];
 
     expect(createPlan(rows).newGroupNames).toEqual(['Crèche']);
+  });
+
+  it('keeps groups apart that differ by an accent', () => {
+    expect(createPlan([{ groupName: '7Å' }], { groups: [{ name: '7A' }] }).newGroupNames).toEqual([
+      '7Å',
+    ]);
   });
 
   it('creates no group for a faulty row', () => {

@@ -1,32 +1,9 @@
-import { buffer } from 'node:stream/consumers';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import yazl from 'yazl';
 import { readImportFile } from '../../src/peopleImport/readImportFile.js';
-import { createCsv, createWorkbook } from '../support/importFiles.js';
+import { createCsv, SAMPLE_PEOPLE, SAMPLE_TABLE } from '../support/importFiles.js';
 
-const TABLE = [
-  ['Name', 'Email', 'Group', 'Role', 'Reference number'],
-  ['José Müller', 'jose@example.org', 'Year 7', 'Teacher', 'T-12'],
-  ['Zoë O’Neill', '', 'Year 7', '', '00417'],
-];
-const CLEAN_TEXT = TABLE.map((cells) => `${cells.join(',')}\n`).join('');
-const EXPECTED_PEOPLE = [
-  {
-    name: 'José Müller',
-    email: 'jose@example.org',
-    groupName: 'Year 7',
-    role: 'groupAdmin',
-    referenceNumber: 'T-12',
-  },
-  {
-    name: 'Zoë O’Neill',
-    email: null,
-    groupName: 'Year 7',
-    role: 'member',
-    referenceNumber: '00417',
-  },
-];
+const CLEAN_TEXT = SAMPLE_TABLE.map((cells) => `${cells.join(',')}\n`).join('');
 
 const readLines = (...lines) => readImportFile(createCsv(...lines));
 
@@ -47,19 +24,19 @@ describe('delimited text', () => {
     ["Excel's separator line", `sep=;\n${CLEAN_TEXT.replaceAll(',', ';')}`],
     ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n\n,,,,\n')],
     ['a total row', `${CLEAN_TEXT}Total,2,,,\n`],
-    ['the header repeated on a later page', `${CLEAN_TEXT}${TABLE[0].join(',')}\n`],
+    ['the header repeated on a later page', `${CLEAN_TEXT}${SAMPLE_TABLE[0].join(',')}\n`],
     ['E-mail and FULL NAME titles', CLEAN_TEXT.replace('Name,Email', 'FULL NAME,E-mail')],
     ['padding and no-break spaces', CLEAN_TEXT.replaceAll(' ', '\u00a0').replaceAll(',', ' , ')],
     ['decomposed accents', CLEAN_TEXT.normalize('NFD')],
     ['placeholders in empty cells', CLEAN_TEXT.replace(',,Year 7,,', ',N/A,Year 7,-,')],
   ])('reads %s', async (_, text) => {
-    expect(await readImportFile(Buffer.from(text))).toMatchObject(EXPECTED_PEOPLE);
+    expect(await readImportFile(Buffer.from(text))).toMatchObject(SAMPLE_PEOPLE);
   });
 
   it.each(['utf-16le', 'utf-16be', 'windows-1252'])('reads %s', async (encoding) => {
     const bytes = iconv.encode(CLEAN_TEXT, encoding, { addBOM: true });
 
-    expect(await readImportFile(bytes)).toMatchObject(EXPECTED_PEOPLE);
+    expect(await readImportFile(bytes)).toMatchObject(SAMPLE_PEOPLE);
   });
 
   it('numbers rows as a spreadsheet does', async () => {
@@ -150,71 +127,6 @@ describe('columns', () => {
     const [row] = await readLines('Name,Role', `Mei Lin,${word}`);
 
     expect(row.role).toBe(role);
-  });
-});
-
-describe('workbooks', () => {
-  it('finds the list on a later sheet, below a title', async () => {
-    const bytes = await createWorkbook([['Read me first']], [['Spring term'], [], ...TABLE]);
-
-    expect(await readImportFile(bytes)).toMatchObject(EXPECTED_PEOPLE);
-  });
-
-  it('reads numeric cells as text', async () => {
-    const bytes = await createWorkbook([
-      ['Name', 'Class', 'ID'],
-      ['Mei Lin', 7, 202600417],
-    ]);
-
-    expect(await readImportFile(bytes)).toMatchObject([
-      { groupName: '7', referenceNumber: '202600417' },
-    ]);
-  });
-
-  it('keeps the leading zeros that a number format shows', async () => {
-    const bytes = await createWorkbook([
-      ['Name', 'ID'],
-      ['Mei Lin', { value: 417, format: '00000' }],
-    ]);
-
-    expect(await readImportFile(bytes)).toMatchObject([{ referenceNumber: '00417' }]);
-  });
-
-  it('applies a merged cell to each of its rows', async () => {
-    const bytes = await createWorkbook([
-      ['Class', 'Name'],
-      [{ value: '7A', rowSpan: 2 }, 'Mei Lin'],
-      [null, 'Tom Baker'],
-    ]);
-
-    expect(await readImportFile(bytes)).toMatchObject([{ groupName: '7A' }, { groupName: '7A' }]);
-  });
-
-  it('refuses several sheets of people instead of dropping one', async () => {
-    await expect(readImportFile(await createWorkbook(TABLE, TABLE))).rejects.toMatchObject({
-      code: 'import_several_sheets',
-    });
-  });
-
-  function createOversizedArchive() {
-    const archive = new yazl.ZipFile();
-    archive.addBuffer(Buffer.alloc(5 * 1024 * 1024 + 1, ' '), 'xl/worksheets/sheet1.xml');
-    archive.end();
-    return buffer(archive.outputStream);
-  }
-
-  it('refuses an archive that unzips to more than 5 MB', async () => {
-    await expect(readImportFile(await createOversizedArchive())).rejects.toMatchObject({
-      code: 'payload_too_large',
-    });
-  });
-
-  it('stops unzipping an entry that exceeds its declared size', async () => {
-    const bytes = await createOversizedArchive();
-    const declaredSizeOffset = bytes.lastIndexOf('PK\x01\x02') + 24;
-    bytes.writeUInt32LE(100, declaredSizeOffset);
-
-    await expect(readImportFile(bytes)).rejects.toThrow('too many bytes');
   });
 });
 

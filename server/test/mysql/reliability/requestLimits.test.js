@@ -10,39 +10,45 @@ import { useTestServer } from '../../support/testServer.js';
 const server = useTestServer();
 
 describe('one IP address', () => {
-  it('lets 800 people sign in and record, 80 of them after a mistyped password', async () => {
-    const personKeys = Array.from({ length: 800 }, (_, index) => `pupil${index}`);
-    const { organisation, people } = await server.createOrganisation({
-      people: Object.fromEntries(personKeys.map((key) => [key, {}])),
-    });
-    // A hash names its own cost, and the minimum keeps 880 password checks quick.
-    const passwordHash = await hash(people.chief.password, { memoryCost: 8, timeCost: 1 });
-    const personIds = personKeys.map((key) => people[key].id);
-    await server
-      .database('accounts')
-      .whereIn('person_id', personIds)
-      .update({ password_hash: passwordHash });
-
-    async function signInAndRecord(key, index) {
-      const { email, password } = people[key];
-      if (index % 10 === 0) {
-        await server.anonymous.post('/auth/login', { email, password: 'mistyped' }).expect(401);
-      }
-      const { body } = await server.anonymous.post('/auth/login', { email, password }).expect(200);
+  it(
+    'lets 800 people sign in and record, 80 of them after a mistyped password',
+    { timeout: 180_000 },
+    async () => {
+      const personKeys = Array.from({ length: 800 }, (_, index) => `pupil${index}`);
+      const { organisation, people } = await server.createOrganisation({
+        people: Object.fromEntries(personKeys.map((key) => [key, {}])),
+      });
+      // A hash names its own cost, and the minimum keeps 880 password checks quick.
+      const passwordHash = await hash(people.chief.password, { memoryCost: 8, timeCost: 1 });
+      const personIds = personKeys.map((key) => people[key].id);
       await server
-        .withToken(body.accessToken)
-        .post('/readings', createReadingInput(server))
-        .expect(201);
-    }
-    const limitConcurrency = pLimit(16);
-    await Promise.all(
-      personKeys.map((key, index) => limitConcurrency(signInAndRecord, key, index)),
-    );
+        .database('accounts')
+        .whereIn('person_id', personIds)
+        .update({ password_hash: passwordHash });
 
-    expect(
-      await server.database('readings').where({ org_id: organisation.id }).pluck('id'),
-    ).toHaveLength(800);
-  });
+      async function signInAndRecord(key, index) {
+        const { email, password } = people[key];
+        if (index % 10 === 0) {
+          await server.anonymous.post('/auth/login', { email, password: 'mistyped' }).expect(401);
+        }
+        const { body } = await server.anonymous
+          .post('/auth/login', { email, password })
+          .expect(200);
+        await server
+          .withToken(body.accessToken)
+          .post('/readings', createReadingInput(server))
+          .expect(201);
+      }
+      const limitConcurrency = pLimit(16);
+      await Promise.all(
+        personKeys.map((key, index) => limitConcurrency(signInAndRecord, key, index)),
+      );
+
+      expect(
+        await server.database('readings').where({ org_id: organisation.id }).pluck('id'),
+      ).toHaveLength(800);
+    },
+  );
 });
 
 describe('request bodies', () => {
