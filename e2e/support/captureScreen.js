@@ -61,3 +61,9 @@ export const captureScreen = async (page, name) => {
   }
   await applyVariant(page, VARIANTS.light);
 };
+
+/** Waits for `locator`, which identifies the state, then captures its page as `name`. */
+export const captureWhenVisible = async (locator, name) => {
+  await expect(locator).toBeVisible();
+  await captureScreen(locator.page(), name);
+};

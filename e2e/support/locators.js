@@ -8,3 +8,5 @@ export const getRow = (page, text) => page.getByRole('button', { name: text }).f
 export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const getSkeleton = (page) => page.getByRole('progressbar', { name: 'Loading' }).first();
