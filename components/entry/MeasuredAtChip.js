@@ -8,7 +8,7 @@ import { formatRelativeDate } from '../../utils/dateFormat';
 import { splitInstant } from '../../utils/readingForm';
 import Chip from '../common/Chip';
 
-const MeasuredAtChip = ({ value, onPress }) => {
+const MeasuredAtChip = ({ value, hasIcon, onPress }) => {
   const { timezone } = useMe().organisation;
   const timezoneName = useTimezoneName();
   const today = useToday();
@@ -19,7 +19,7 @@ const MeasuredAtChip = ({ value, onPress }) => {
 
   return (
     <Chip
-      icon="time-outline"
+      icon={hasIcon && 'time-outline'}
       label={label}
       aria-label={`Time measured: ${label}`}
       isSelected={Boolean(value)}

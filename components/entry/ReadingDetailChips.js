@@ -1,15 +1,19 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SYMPTOM_LABELS } from '../../data/labels';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { formatCount } from '../../utils/text';
 import BottomSheet from '../common/BottomSheet';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
+import useScaledWindowWidth from '../common/useScaledWindowWidth';
 import MeasuredAtChip from './MeasuredAtChip';
 import MeasuredAtForm from './MeasuredAtForm';
 import NoteSheet from './NoteSheet';
 import SymptomsSheet from './SymptomsSheet';
+
+// Below this width, the three chips fit on one line only without their icons.
+const MIN_ICONS_WIDTH = 375;
 
 const getSymptomsLabel = (symptoms) => {
   if (symptoms.length === 0) return 'Symptoms';
@@ -20,7 +24,7 @@ const getSymptomsLabel = (symptoms) => {
 
 /** The time, symptoms and note of a reading, each with its editor. `onChange` gets changed fields. */
 const ReadingDetailChips = ({ details: { measuredAt, symptoms, note }, onChange }) => {
-  const isShortWindow = useIsShortWindow();
+  const hasIcons = useScaledWindowWidth() >= MIN_ICONS_WIDTH;
   const [openSheet, setOpenSheet] = useState(null);
   const handleDismiss = () => setOpenSheet(null);
   const hasSymptoms = symptoms.length > 0;
@@ -32,17 +36,21 @@ const ReadingDetailChips = ({ details: { measuredAt, symptoms, note }, onChange 
 
   return (
     <>
-      <ChipRow isWrapped={!isShortWindow}>
-        <MeasuredAtChip value={measuredAt} onPress={() => setOpenSheet('time')} />
+      <ChipRow isWrapped style={styles.chips}>
+        <MeasuredAtChip
+          value={measuredAt}
+          hasIcon={hasIcons}
+          onPress={() => setOpenSheet('time')}
+        />
         <Chip
-          icon={hasSymptoms ? 'medkit-outline' : 'add'}
+          icon={hasIcons && (hasSymptoms ? 'medkit-outline' : 'add')}
           label={getSymptomsLabel(symptoms)}
           aria-label={hasSymptoms ? `Symptoms: ${getSymptomsLabel(symptoms)}` : 'Symptoms'}
           isSelected={hasSymptoms}
           onPress={() => setOpenSheet('symptoms')}
         />
         <Chip
-          icon={note ? 'document-text-outline' : 'add'}
+          icon={hasIcons && (note ? 'document-text-outline' : 'add')}
           label="Note"
           aria-label={note ? `Note: ${note}` : 'Note'}
           isSelected={Boolean(note)}
@@ -67,5 +75,10 @@ const ReadingDetailChips = ({ details: { measuredAt, symptoms, note }, onChange 
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // Offsets the part of each 44-point target that lies outside its chip.
+  chips: { marginVertical: -3 },
+});
 
 export default ReadingDetailChips;
