@@ -25,5 +25,6 @@ module.exports = defineConfig({
     // The same files run twice over: `screenshots` also saves the pictures.
     { name: 'accessibility', testMatch: '*.screens.js', timeout: 180_000 },
     { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000 },
+    { name: 'benchmark', testMatch: '*.benchmark.js', timeout: 300_000 },
   ],
 });
