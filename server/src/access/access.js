@@ -1,4 +1,4 @@
-import { ApiError } from '../errors.js';
+import { ApiError, assertFound } from '../errors.js';
 
 export function isChiefAdmin(caller) {
   return caller.role === 'chiefAdmin';
@@ -45,6 +45,13 @@ export function assertCanViewPerson(caller, person) {
   if (person.id !== caller.personId) {
     assertCanManagePerson(caller, person);
   }
+}
+
+/** Returns the person, or throws not_found or out_of_scope. */
+export async function getViewablePerson(repositories, caller, personId) {
+  const person = await repositories.people.findById(caller.orgId, personId);
+  assertCanViewPerson(caller, assertFound(person, 'Person', personId));
+  return person;
 }
 
 export function requireAdministrator(request, response, next) {

@@ -1,4 +1,4 @@
-import { assertCanViewPerson } from '../access/access.js';
+import { getViewablePerson } from '../access/access.js';
 import { assertDateRange } from '../dateRange.js';
 import { ApiError, assertFound } from '../errors.js';
 import { createPage, decodeCursor } from '../http/paging.js';
@@ -23,10 +23,7 @@ async function lockOwnItinerary(transaction, caller, id) {
 
 export function createItineraryService({ repositories, runInTransaction, clock }) {
   async function listItineraries(caller, { personId = caller.personId, from, to, cursor, limit }) {
-    if (personId !== caller.personId) {
-      const person = await repositories.people.findById(caller.orgId, personId);
-      assertCanViewPerson(caller, assertFound(person, 'Person', personId));
-    }
+    if (personId !== caller.personId) await getViewablePerson(repositories, caller, personId);
     if (from && to) assertDateRange({ from, to, field: 'to' });
 
     const sortKey = decodeCursor(cursor, ['date', 'id']);

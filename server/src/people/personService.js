@@ -1,6 +1,5 @@
-import { assertCanViewPerson } from '../access/access.js';
+import { getViewablePerson } from '../access/access.js';
 import { getLocalDate } from '../dates.js';
-import { assertFound } from '../errors.js';
 import { createPage, decodeCursor } from '../http/paging.js';
 import { runWithOrganisationLock } from '../organisations/organisationLock.js';
 import { assertGroupExists } from './personRules.js';
@@ -38,12 +37,7 @@ export function createPersonService(dependencies) {
     },
 
     async getPerson(caller, id) {
-      const person = assertFound(
-        await repositories.people.findById(caller.orgId, id),
-        'Person',
-        id,
-      );
-      assertCanViewPerson(caller, person);
+      const person = await getViewablePerson(repositories, caller, id);
       const today = getLocalDate(clock.now(), caller.organisation.timezone);
       const absence = await repositories.absences.findByDate(caller.orgId, id, today);
       return { ...toPersonView(person), absence: absence ?? null };
