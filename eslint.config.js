@@ -35,7 +35,10 @@ module.exports = defineConfig([
   },
   { files: JEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
-  { files: ['dev/**', 'scripts/**', 'test/setup.js'], rules: { 'no-console': 'off' } },
+  {
+    files: ['dev/**', 'e2e/benchmarks/**', 'scripts/**', 'test/setup.js'],
+    rules: { 'no-console': 'off' },
+  },
   // Playwright's fixture callback is named `use`, which this rule mistakes for the React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);
