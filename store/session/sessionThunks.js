@@ -46,9 +46,3 @@ export const signIn =
     await apiClient.startSession(tokens);
     dispatch(markSignedIn());
   };
-
-/** Replaces the signed-in person's tokens, as a password change requires. */
-export const replaceTokens =
-  (tokens) =>
-  (_dispatch, _getState, { apiClient }) =>
-    apiClient.startSession(tokens);
