@@ -24,20 +24,23 @@ export const listGroupRows = (summary, { today, nowMs }) => {
     );
 };
 
+const describeAbsences = (absentCount, sickCount) => {
+  const text = `${formatNumber(absentCount)} away`;
+  if (sickCount === 0) return text;
+  return sickCount === absentCount ? `${text} sick` : `${text} (${formatNumber(sickCount)} sick)`;
+};
+
 /** "9 away sick · 6 not joined yet" */
-export const describeUncounted = ({ counts, absentSickCount, invitedCount }) => {
-  const otherAbsentCount = counts.absentCount - absentSickCount;
-  return joinDetails(
-    absentSickCount > 0 && `${formatNumber(absentSickCount)} away sick`,
-    otherAbsentCount > 0 && `${formatNumber(otherAbsentCount)} away for other reasons`,
+export const describeUncounted = ({ counts, absentSickCount, invitedCount }) =>
+  joinDetails(
+    counts.absentCount > 0 && describeAbsences(counts.absentCount, absentSickCount),
     invitedCount > 0 && `${formatNumber(invitedCount)} not joined yet`,
   );
-};
 
 export const describeProgress = ({ counts, groups }) => {
   const expectedCount = getExpectedCount(counts);
   const groupRows = groups.filter(({ groupId }) => groupId);
   const hasNoCheck = groupRows.length > 0 && groupRows.every((row) => !row.isMeasurementDay);
-  if (hasNoCheck && expectedCount === 0) return 'No check today';
+  if (expectedCount === 0) return hasNoCheck ? 'No check today' : 'Nobody is due today';
   return `${formatNumber(counts.measuredCount)} of ${formatNumber(expectedCount)} measured`;
 };

@@ -43,3 +43,14 @@ test('names the people who are away sick or have not joined', () => {
   const summary = { counts: { absentCount: 9 }, absentSickCount: 9, invitedCount: 6 };
   expect(describeUncounted(summary)).toBe('9 away sick · 6 not joined yet');
 });
+
+test.each([
+  [0, '3 away'],
+  [2, '3 away (2 sick)'],
+])('describes 3 absences of which %i are sick', (absentSickCount, expectedText) => {
+  expect(describeUncounted({ counts: { absentCount: 3 }, absentSickCount })).toBe(expectedText);
+});
+
+test('says that nobody is due in a new organisation', () => {
+  expect(describeProgress({ counts: NO_COUNTS, groups: [] })).toBe('Nobody is due today');
+});

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { useMe } from '../../hooks/useMe';
+import { selectIsOnline } from '../../store/deviceSlice';
 import { spacing } from '../../theme/tokens';
 import { describeProgress, describeUncounted, getExpectedCount } from '../../utils/dailySummary';
 import AppText from '../common/AppText';
@@ -10,7 +12,10 @@ import ProgressRing from '../status/ProgressRing';
 /** Today's progress. Without `summary`, today's figures could not be fetched. */
 const SummaryHero = ({ summary }) => {
   const { organisation } = useMe();
-  const details = summary ? describeUncounted(summary) : 'They will appear when you reconnect.';
+  const failureHint = useSelector(selectIsOnline)
+    ? 'They didn’t load. Pull down to try again.'
+    : 'They will appear when you reconnect.';
+  const details = summary ? describeUncounted(summary) : failureHint;
 
   return (
     <HeroCard>
