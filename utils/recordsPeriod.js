@@ -65,5 +65,5 @@ export const describeChart = ({ listRange, chartRange, totalsByDate, today }) =>
     (sum, date) => sum + (totalsByDate.get(date)?.readingCount ?? 0),
     0,
   );
-  return formatCount(readingCount, 'reading');
+  return `${formatCount(readingCount, 'reading')} in all`;
 };

@@ -23,6 +23,7 @@ const FeverChartCard = ({ range, totalsByDate, caption, selectedDate, onSelectDa
   const dates = listDates(range.from, range.to);
   const getCount = (date) => totalsByDate?.get(date)?.feverPersonCount ?? 0;
   const maxCount = Math.max(MIN_AXIS_COUNT, ...dates.map(getCount));
+  const hasFever = dates.some((date) => getCount(date) > 0);
   const highlightedDate = selectedDate ?? range.to;
   const highlightedIndex = dates.indexOf(highlightedDate);
   const isDense = dates.length > MAX_LABELLED_BAR_COUNT;
@@ -59,6 +60,17 @@ const FeverChartCard = ({ range, totalsByDate, caption, selectedDate, onSelectDa
           accessibilityActions={ADJUST_ACTIONS}
           onAccessibilityAction={handleAdjust}
         >
+          {!hasFever && (
+            <AppText
+              variant="small"
+              tone="secondary"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={styles.emptyLabel}
+            >
+              No fevers on these days
+            </AppText>
+          )}
           <View aria-hidden style={[styles.bars, { height }]}>
             {dates.map((date) => (
               <FeverBar
@@ -95,6 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  emptyLabel: { position: 'absolute', top: spacing.xl, left: 0, right: 0 },
   bars: { flexDirection: 'row', marginHorizontal: -3 },
 });
 
