@@ -23,6 +23,7 @@ const Button = ({
   isSmall,
   isBusy = false,
   isDisabled,
+  maxFontSizeMultiplier,
   style,
   ...tappableProps
 }) => {
@@ -52,6 +53,7 @@ const Button = ({
         weight={isTextOnly ? 'medium' : 'bold'}
         align="center"
         color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

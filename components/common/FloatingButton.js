@@ -7,7 +7,13 @@ import Button from './Button';
 const FloatingButton = (buttonProps) => {
   const { shadows } = useAppTheme();
 
-  return <Button {...buttonProps} style={[styles.button, { boxShadow: shadows.floating }]} />;
+  return (
+    <Button
+      {...buttonProps}
+      maxFontSizeMultiplier={1.5}
+      style={[styles.button, { boxShadow: shadows.floating }]}
+    />
+  );
 };
 
 const styles = StyleSheet.create({
