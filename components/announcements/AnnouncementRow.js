@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '../../hooks/useMe';
 import { useToday } from '../../hooks/useToday';
-import { radius } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import useAppTheme from '../../theme/useAppTheme';
 import { formatRelativeDate } from '../../utils/dateFormat';
 import { getLocalDate } from '../../utils/dates';
@@ -25,12 +25,20 @@ const AnnouncementRow = ({ announcement, hasExcerpt }) => {
       leading={<IconTile icon={pinned ? 'pin' : 'megaphone-outline'} />}
       title={title}
       titleWeight={isRead ? 'regular' : 'bold'}
-      subtitle={details}
+      subtitle={
+        hasExcerpt ? (
+          <AppText variant="caption" tone="secondary">
+            {details}
+          </AppText>
+        ) : (
+          details
+        )
+      }
       trailing={!isRead && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
       onPress={() => navigation.navigate('AnnouncementDetail', { announcementId: id })}
     >
       {hasExcerpt && (
-        <AppText variant="small" tone="secondary" numberOfLines={2}>
+        <AppText variant="small" tone="onFill" numberOfLines={2} style={styles.excerpt}>
           {body.replace(/\s+/g, ' ')}
         </AppText>
       )}
@@ -39,6 +47,7 @@ const AnnouncementRow = ({ announcement, hasExcerpt }) => {
 };
 
 const styles = StyleSheet.create({
+  excerpt: { marginTop: spacing.xs },
   dot: { width: 9, height: 9, borderRadius: radius.round },
 });
 
