@@ -28,11 +28,18 @@ const CONTENT_BY_CODE = {
   out_of_scope: UNAVAILABLE,
 };
 
-const QueryError = ({ query }) => {
+const QueryError = ({ query, isCompact }) => {
   const content = CONTENT_BY_CODE[query.error.code] ?? UNEXPECTED;
   useAnnouncement(content.title);
 
-  return <EmptyState {...content} actionLabel="Retry" onAction={() => query.refetch()} />;
+  return (
+    <EmptyState
+      {...content}
+      isCompact={isCompact}
+      actionLabel="Retry"
+      onAction={() => query.refetch()}
+    />
+  );
 };
 
 export default QueryError;

@@ -57,7 +57,7 @@ const QueryList = ({
 
   const renderPlaceholder = () => {
     if (isLoading) return <SkeletonRows />;
-    return isFailed ? <QueryError query={query} /> : empty;
+    return isFailed ? <QueryError query={query} isCompact={Boolean(header)} /> : empty;
   };
 
   return (
