@@ -17,7 +17,7 @@ const ReportFields = ({ form }) => {
   return (
     <View style={styles.fields}>
       <AppText tone="secondary">
-        Every reading of up to {MAX_REPORT_DAYS} days, as a spreadsheet.
+        Get a spreadsheet of every reading by email, for up to {MAX_REPORT_DAYS} days at a time.
       </AppText>
       <DateRangeFields form={form} />
       <SelectField {...groupOptions} control={form.control} name="groupId" label="Group" />
