@@ -39,7 +39,7 @@ const RosterRow = ({ person, isGroupShown, isPastDate, onEditAbsence }) => {
     isOverdue,
     isPastDate,
   });
-  const subtitle = joinDetails(details, isGroupShown && person.groupName);
+  const subtitle = joinDetails(isGroupShown && person.groupName, details);
 
   const handleFillIn = () =>
     navigation.navigate('RecordTemperature', person.id === viewer.id ? {} : { subject });
