@@ -60,7 +60,7 @@ const ChiefAdminHomeScreen = ({ navigation }) => {
         counts={todaySummary?.counts}
         onSelect={(filter) => navigation.navigate('OrganisationRoster', { filter })}
       />
-      {isNewOrganisation && <FirstSteps hasGroup={rows.some(({ groupId }) => groupId)} />}
+      {isNewOrganisation && <FirstSteps groupIds={rows.flatMap(({ groupId }) => groupId ?? [])} />}
       <CurrentUserStatusCard />
       <SummaryShortcuts />
       {rows.length > 0 && <SectionHeader title="Groups" detail="Needing attention first" />}

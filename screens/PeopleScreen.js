@@ -9,6 +9,7 @@ import AddPeopleSheet from '../components/people/AddPeopleSheet';
 import PeopleList from '../components/people/PeopleList';
 import { useGetGroupsQuery } from '../store/endpoints/groupsApi';
 import { useGetPeopleCountsQuery } from '../store/endpoints/peopleApi';
+import { getOnlyGroupId } from '../utils/people';
 import { formatNumber, joinDetails } from '../utils/text';
 
 const formatSegmentLabel = (label, count) =>
@@ -58,7 +59,7 @@ const PeopleScreen = ({ navigation, route }) => {
       )}
       <AddPeopleSheet
         isVisible={isAddSheetOpen}
-        groupId={group?.id}
+        groupId={group?.id ?? getOnlyGroupId(groupsQuery.data?.items.map(({ id }) => id))}
         onDismiss={() => setIsAddSheetOpen(false)}
       />
     </Screen>

@@ -52,3 +52,6 @@ export const describeBulkInvitation = ({ invitedCount, skippedCount }) => {
   if (skippedCount === 0) return summary;
   return `${summary} ${formatPeopleCount(skippedCount)} skipped: their email is shared or already has an account.`;
 };
+
+/** Returns the group to preselect for a new person, when `groupIds` leaves no choice. */
+export const getOnlyGroupId = (groupIds) => (groupIds?.length === 1 ? groupIds[0] : undefined);

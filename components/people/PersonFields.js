@@ -12,6 +12,8 @@ const ROLE_DESCRIPTIONS = {
   chiefAdmin: 'Sees everything, and manages people and reports',
 };
 
+const NO_GROUP_HINT = 'Without a group, only chief administrators see their readings';
+
 const ROLE_OPTIONS = createOptions(ROLE_LABELS).map((option) => ({
   ...option,
   description: ROLE_DESCRIPTIONS[option.value],
@@ -23,7 +25,7 @@ const ROLE_OPTIONS = createOptions(ROLE_LABELS).map((option) => ({
  */
 const PersonFields = ({ form: { control, setFocus }, emailProps, groupName, hasRole = true }) => {
   const groupOptions = useGroupOptions(NO_GROUP_LABEL);
-  const role = useWatch({ control, name: 'role' });
+  const [role, groupId] = useWatch({ control, name: ['role', 'groupId'] });
 
   return (
     <>
@@ -53,6 +55,7 @@ const PersonFields = ({ form: { control, setFocus }, emailProps, groupName, hasR
         name="groupId"
         label="Group"
         placeholder={groupName ?? undefined}
+        hint={role === 'member' && !groupId ? NO_GROUP_HINT : undefined}
       />
       <TextField
         control={control}

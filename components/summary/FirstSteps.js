@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useMyReadings } from '../../hooks/usePersonReadings';
+import { getOnlyGroupId } from '../../utils/people';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
@@ -9,7 +10,7 @@ import SectionHeader from '../common/SectionHeader';
 import AddPeopleSheet from '../people/AddPeopleSheet';
 
 /** What to do in an organisation that has only its first chief administrator. */
-const FirstSteps = ({ hasGroup }) => {
+const FirstSteps = ({ groupIds }) => {
   const navigation = useNavigation();
   const { countedReadings } = useMyReadings();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
@@ -19,7 +20,7 @@ const FirstSteps = ({ hasGroup }) => {
       title: 'Add a group',
       subtitle: 'A class or team, with a deadline',
       icon: 'albums-outline',
-      isDone: hasGroup,
+      isDone: groupIds.length > 0,
       onPress: () => navigation.navigate('GroupForm'),
     },
     {
@@ -53,7 +54,11 @@ const FirstSteps = ({ hasGroup }) => {
           />
         ))}
       </RowGroup>
-      <AddPeopleSheet isVisible={isAddSheetOpen} onDismiss={() => setIsAddSheetOpen(false)} />
+      <AddPeopleSheet
+        isVisible={isAddSheetOpen}
+        groupId={getOnlyGroupId(groupIds)}
+        onDismiss={() => setIsAddSheetOpen(false)}
+      />
     </>
   );
 };
