@@ -5,6 +5,7 @@ import useAppTheme from '../../theme/useAppTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
+import useIsTextEnlarged from './useIsTextEnlarged';
 
 const getVariantColors = (colors) => ({
   primary: [colors.primary, colors.onPrimary],
@@ -28,6 +29,7 @@ const Button = ({
   ...tappableProps
 }) => {
   const { colors } = useAppTheme();
+  const isTextEnlarged = useIsTextEnlarged();
   const [backgroundColor, color] = getVariantColors(colors)[variant];
   const isTextOnly = backgroundColor === 'transparent';
 
@@ -47,7 +49,9 @@ const Button = ({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isBusy && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      {icon && !isBusy && !isTextEnlarged && (
+        <Icon name={icon} size={isSmall ? 18 : 20} color={color} />
+      )}
       <AppText
         variant={isSmall ? 'small' : 'body'}
         weight={isTextOnly ? 'medium' : 'bold'}

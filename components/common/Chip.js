@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '../../theme/tokens';
 import useAppTheme from '../../theme/useAppTheme';
@@ -18,6 +18,7 @@ const Chip = ({
   ...tappableProps
 }) => {
   const { colors } = useAppTheme();
+  const maxWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const tone = isSelected ? 'primary' : 'default';
 
   return (
@@ -26,7 +27,7 @@ const Chip = ({
       accessibilityState={role === 'button' ? { selected: isSelected } : undefined}
       {...getSelectionProps(role, isSelected)}
       {...tappableProps}
-      style={[styles.target, style]}
+      style={[styles.target, { maxWidth }, style]}
     >
       <View
         style={[
@@ -53,7 +54,7 @@ const Chip = ({
 };
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 280 },
+  target: { justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

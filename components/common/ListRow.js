@@ -4,10 +4,7 @@ import { spacing } from '../../theme/tokens';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import TextSlot from './TextSlot';
-import useScaledWindowWidth from './useScaledWindowWidth';
-
-// Below this width, reached only with enlarged text, `leading` is omitted and `action` is stacked.
-const MIN_INLINE_WIDTH = 260;
+import useIsTextEnlarged from './useIsTextEnlarged';
 
 /** A row without a frame. `action` is a sibling of the pressable area, so controls never nest. */
 const ListRow = ({
@@ -25,7 +22,7 @@ const ListRow = ({
   style,
   ...contentProps
 }) => {
-  const isStacked = useScaledWindowWidth() < MIN_INLINE_WIDTH;
+  const isStacked = useIsTextEnlarged();
   const Content = onPress ? Tappable : View;
 
   return (

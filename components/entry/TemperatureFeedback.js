@@ -33,7 +33,7 @@ const TemperatureFeedback = ({ input, classification, feverThresholdC, error }) 
               <Pill {...pill} />
             ) : (
               <AppText variant="small" tone="secondary" align="center">
-                Type the digits, such as 3 6 5
+                Type the digits, such as 3&nbsp;6&nbsp;5
               </AppText>
             )}
           </View>

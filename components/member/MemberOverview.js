@@ -15,6 +15,7 @@ import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SkeletonRows from '../common/SkeletonRows';
+import useIsTextEnlarged from '../common/useIsTextEnlarged';
 import AbsenceSheet from '../roster/AbsenceSheet';
 import Pill from '../status/Pill';
 
@@ -24,6 +25,7 @@ const MAX_TITLE_LENGTH = 24;
 /** Who a person is and their status today, with the way to mark them absent while `isActive`. */
 const MemberOverview = ({ person, day, isActive, isLoading }) => {
   const context = { ...useReadingContext(), nowMs: useSelector(selectNowMs) };
+  const isTextEnlarged = useIsTextEnlarged();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { pill, title, details } = describeMemberDay(day, context);
 
@@ -40,7 +42,7 @@ const MemberOverview = ({ person, day, isActive, isLoading }) => {
   return (
     <>
       <View style={styles.identity}>
-        <Avatar name={person.name} size={56} />
+        {!isTextEnlarged && <Avatar name={person.name} size={56} />}
         <View style={styles.heading}>
           <View style={styles.text}>
             <AppText

@@ -6,6 +6,7 @@ import Icon from '../common/Icon';
 import InlineAction from '../common/InlineAction';
 import TextSlot from '../common/TextSlot';
 import useAnnouncement from '../common/useAnnouncement';
+import useIsTextEnlarged from '../common/useIsTextEnlarged';
 
 const DEFAULT_ICONS = {
   info: 'information-circle',
@@ -25,6 +26,7 @@ const Banner = ({
   style,
 }) => {
   const { tones } = useAppTheme();
+  const isTextEnlarged = useIsTextEnlarged();
   const { text, tint } = tones[tone === 'info' ? 'primary' : tone];
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
 
@@ -33,7 +35,7 @@ const Banner = ({
       role={isAnnounced ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: tint }, style]}
     >
-      <Icon name={icon} color={text} />
+      {!isTextEnlarged && <Icon name={icon} color={text} />}
       <View style={styles.text}>
         <TextSlot variant="small" weight="bold" color={text}>
           {title}
