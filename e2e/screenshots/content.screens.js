@@ -1,6 +1,7 @@
-import { captureScreen } from '../support/captureScreen';
+import { signIn } from '../support/accounts';
+import { captureWhenVisible } from '../support/captureScreen';
 import { pickDateTime, setOnline } from '../support/device';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { delayRequests, failRequests } from '../support/network';
 
 const SCENARIO = {
@@ -39,11 +40,6 @@ const SCENARIO = {
 const getButton = (page, name) => page.getByRole('button', { name });
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-const captureWhenVisible = async (locator, name) => {
-  await expect(locator).toBeVisible();
-  await captureScreen(locator.page(), name);
-};
 
 test('announcements and itineraries of a member', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation(SCENARIO);
@@ -86,9 +82,7 @@ test('announcements and itineraries without content', async ({ server, openApp }
   const page = await openApp(null);
   const releaseItineraries = await delayRequests(page, 'GET /itineraries');
   const restoreAnnouncements = await failRequests(page, 'GET /announcements');
-  await page.getByRole('textbox', { name: 'Email' }).fill(people.mei.email);
-  await page.getByLabel('Password', { exact: true }).fill(people.mei.password);
-  await getButton(page, 'Sign in').click();
+  await signIn(page, people.mei);
 
   await openTab(page, 'Itineraries');
   await captureWhenVisible(getButton(page, 'Add itinerary'), 'itineraries-loading');

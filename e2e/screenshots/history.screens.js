@@ -1,4 +1,5 @@
-import { captureScreen } from '../support/captureScreen';
+import { signIn } from '../support/accounts';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
@@ -9,7 +10,7 @@ import {
   openMember,
   patchReading,
 } from '../support/history';
-import { getButton, getHeading } from '../support/locators';
+import { getButton, getHeading, getSkeleton } from '../support/locators';
 import { delayRequests, failRequests } from '../support/network';
 
 // From yesterday backwards; null is a missed day.
@@ -62,31 +63,44 @@ test('My history and own readings', async ({ server, openApp }) => {
   });
   const page = await openApp(people.tom);
   await openHistory(page);
-  await expect(getChart(page)).toBeVisible();
-  await captureScreen(page, 'history');
+  await captureWhenVisible(getChart(page), 'history');
 
   await getChart(page).click();
   await setOnline(page, false);
-  await expect(page.getByText('You’re offline').last()).toBeVisible();
-  await captureScreen(page, 'history-offline-selected');
+  await captureWhenVisible(page.getByText('You’re offline').last(), 'history-offline-selected');
   await setOnline(page, true);
 
   await getReadingRow(page, '38.1').click();
-  await expect(getButton(page, 'Edit')).toBeVisible();
-  await captureScreen(page, 'reading-own');
+  await captureWhenVisible(getButton(page, 'Edit'), 'reading-own');
+
+  await getButton(page, 'Delete').click();
+  await captureWhenVisible(page.getByRole('alertdialog'), 'reading-delete-dialog');
+  await getButton(page, 'Cancel').click();
 
   await goBack(page);
   await getReadingRow(page, '36.2').click();
-  await expect(page.getByText(/^Only the person who entered/)).toBeVisible();
-  await captureScreen(page, 'reading-proxy');
+  await captureWhenVisible(page.getByText(/^Only the person who entered/), 'reading-proxy');
+
+  await goBack(page);
+  await failRequests(page, 'GET /readings/*', { status: 404, code: 'not_found' });
+  await getReadingRow(page, '38.1').click();
+  await captureWhenVisible(getHeading(page, 'Reading deleted'), 'reading-missing');
 });
 
-test('empty history and a refused edit', async ({ server, openApp }) => {
+test('history without content, and a rejected reading', async ({ server, openApp }) => {
   const { people } = await createSchool(server);
-  const page = await openApp(people.tom);
+  const page = await openApp();
+  const restoreReadings = await failRequests(page, 'GET /readings');
+  const releaseReadings = await delayRequests(page, 'GET /readings');
+  await signIn(page, people.tom);
+  await captureWhenVisible(getHeading(page, 'Hello, Tom Nguyen'), 'member-home-loading');
   await openHistory(page);
-  await expect(getHeading(page, 'No readings yet')).toBeVisible();
-  await captureScreen(page, 'history-empty');
+  await captureWhenVisible(getSkeleton(page), 'history-loading');
+  releaseReadings();
+  await captureWhenVisible(getButton(page, 'Retry'), 'history-error');
+  await restoreReadings();
+  await getButton(page, 'Retry').click();
+  await captureWhenVisible(getHeading(page, 'No readings yet'), 'history-empty');
 
   await failRequests(page, 'POST /readings', { status: 422, code: 'measured_at_in_future' });
   await getButton(page, 'Record temperature').click();
@@ -96,8 +110,7 @@ test('empty history and a refused edit', async ({ server, openApp }) => {
   await captureScreen(page, 'history-not-saved');
 
   await getReadingRow(page, '36.5').click();
-  await expect(getHeading(page, 'Reading')).toBeVisible();
-  await captureScreen(page, 'reading-not-saved');
+  await captureWhenVisible(getHeading(page, 'Reading'), 'reading-not-saved');
 });
 
 test('member detail with revisions', async ({ server, openApp }) => {
@@ -123,13 +136,16 @@ test('member detail with revisions', async ({ server, openApp }) => {
   await captureScreen(page, 'member-detail-changes');
 
   await getReadingRow(page, '36.9').first().click();
-  await expect(getHeading(page, 'Changes')).toBeVisible();
-  await captureScreen(page, 'reading-edited');
+  await captureWhenVisible(getHeading(page, 'Changes'), 'reading-edited');
 
   await goBack(page);
   await getReadingRow(page, '38.6').click();
-  await expect(getHeading(page, 'Changes')).toBeVisible();
-  await captureScreen(page, 'reading-deleted');
+  await captureWhenVisible(getHeading(page, 'Changes'), 'reading-deleted');
+
+  await goBack(page);
+  await failRequests(page, 'GET /readings/*', { status: 403, code: 'out_of_scope' });
+  await getReadingRow(page, '38.1').click();
+  await captureWhenVisible(getHeading(page, 'No longer available to you'), 'reading-out-of-scope');
 });
 
 test('member detail states', async ({ server, openApp }) => {
@@ -139,27 +155,28 @@ test('member detail states', async ({ server, openApp }) => {
   const page = await openApp(people.admin);
   const releaseRequests = await delayRequests(page, 'GET /readings');
   await openMember(page, 'Not measured', people.long.name);
-  await expect(getHeading(page, 'Last 30 days')).toBeVisible();
-  await captureScreen(page, 'member-detail-loading');
+  await captureWhenVisible(getHeading(page, 'Last 30 days'), 'member-detail-loading');
 
   releaseRequests();
-  await expect(getHeading(page, 'No readings yet')).toBeVisible();
-  await captureScreen(page, 'member-detail-empty');
+  await captureWhenVisible(getHeading(page, 'No readings yet'), 'member-detail-empty');
 
   await goBack(page);
   await setOnline(page, false);
   await openMember(page, 'Not measured', 'Tom Nguyen');
-  await expect(page.getByText(/full history needs a connection/)).toBeVisible();
-  await captureScreen(page, 'member-detail-offline');
+  await captureWhenVisible(
+    page.getByText(/full history needs a connection/),
+    'member-detail-offline',
+  );
 
   await server.as(people.chief).patch(`/people/${people.tom.id}`, { status: 'deactivated' });
   await setOnline(page, true);
-  await expect(page.getByText('Deactivated')).toBeVisible();
-  await captureScreen(page, 'member-detail-deactivated');
+  await captureWhenVisible(page.getByText('Deactivated'), 'member-detail-deactivated');
 
   await setOnline(page, false);
   await server.as(people.chief).patch(`/people/${people.tom.id}`, { groupId: groups.b.id });
   await setOnline(page, true);
-  await expect(getHeading(page, 'No longer available to you')).toBeVisible();
-  await captureScreen(page, 'member-detail-out-of-scope');
+  await captureWhenVisible(
+    getHeading(page, 'No longer available to you'),
+    'member-detail-out-of-scope',
+  );
 });

@@ -1,8 +1,9 @@
 import { createEmail } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { setOnline } from '../support/device';
-import { expect, test } from '../support/fixtures';
-import { getButton, getHeading, getRow, getTab } from '../support/locators';
+import { test } from '../support/fixtures';
+import { getButton, getField, getHeading, getRow, getSkeleton, getTab } from '../support/locators';
+import { delayRequests, failRequests } from '../support/network';
 import {
   openPeopleTab,
   previewPastedRows,
@@ -27,25 +28,45 @@ test('people and groups', async ({ server, openApp }) => {
   const { people } = await createSchool(server);
   const page = await openApp(people.chief);
   await openPeopleTab(page);
-  await expect(getRow(page, 'Chloe Martin')).toBeVisible();
-  await captureScreen(page, 'people-list');
+  await captureWhenVisible(getRow(page, 'Chloe Martin'), 'people-list');
 
   await getRow(page, 'Amara Diallo').click();
-  await expect(getButton(page, 'Send invitation')).toBeVisible();
-  await captureScreen(page, 'people-person');
+  await captureWhenVisible(getButton(page, 'Send invitation'), 'people-person');
+  await getRow(page, 'Deactivate').click();
+  await captureWhenVisible(page.getByRole('alertdialog'), 'people-deactivate-dialog');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
 
   await selectRadio(page, 'Groups');
-  await expect(getRow(page, 'Kitchen staff')).toBeVisible();
-  await captureScreen(page, 'people-groups');
+  await captureWhenVisible(getRow(page, 'Kitchen staff'), 'people-groups');
 
   await getRow(page, 'Class 7B').click();
-  await expect(getHeading(page, 'Edit group')).toBeVisible();
-  await captureScreen(page, 'people-group-form');
+  await captureWhenVisible(getHeading(page, 'Edit group'), 'people-group-form');
 
   await getRow(page, 'Add administrator').click();
-  await expect(getRow(page, 'Amara Diallo')).toBeVisible();
-  await captureScreen(page, 'people-admin-picker');
+  await captureWhenVisible(getRow(page, 'Amara Diallo'), 'people-admin-picker');
+});
+
+test('people and groups without content', async ({ server, openApp }) => {
+  const { people } = await server.createOrganisation({});
+  const page = await openApp(people.chief);
+  const restorePeople = await failRequests(page, 'GET /people');
+  const releasePeople = await delayRequests(page, 'GET /people');
+  await openPeopleTab(page);
+  await captureWhenVisible(getSkeleton(page), 'people-loading');
+  releasePeople();
+  await captureWhenVisible(getButton(page, 'Retry'), 'people-error');
+
+  await restorePeople();
+  await selectRadio(page, 'Invited');
+  await captureWhenVisible(getButton(page, 'Show everyone'), 'people-empty');
+  await setOnline(page, false);
+  await selectRadio(page, 'Deactivated');
+  await captureWhenVisible(getHeading(page, 'You’re offline'), 'people-offline');
+
+  await setOnline(page, true);
+  await selectRadio(page, 'Groups');
+  await captureWhenVisible(getHeading(page, 'No groups yet'), 'people-groups-empty');
 });
 
 test('adding people', async ({ server, openApp }) => {
@@ -55,10 +76,16 @@ test('adding people', async ({ server, openApp }) => {
   await getButton(page, 'Add people').click();
   await captureScreen(page, 'people-add-sheet');
 
-  await getRow(page, 'Invite by email').click();
+  await getRow(page, 'Add without a sign-in').click();
+  await captureWhenVisible(getButton(page, 'Add person'), 'people-add');
+  await getField(page, 'Name').fill('Hana Sato');
+  await getButton(page, 'Back').click();
+  await captureWhenVisible(page.getByRole('alertdialog'), 'discard-dialog');
+  await getButton(page, 'Discard').click();
+
+  await startAddingPeople(page, 'Invite by email');
   await setOnline(page, false);
-  await expect(page.getByText('Inviting needs a connection')).toBeVisible();
-  await captureScreen(page, 'people-invite-offline');
+  await captureWhenVisible(page.getByText('Inviting needs a connection'), 'people-invite-offline');
 });
 
 test('import', async ({ server, openApp }) => {
@@ -66,8 +93,7 @@ test('import', async ({ server, openApp }) => {
   const page = await openApp(people.chief);
   await openPeopleTab(page);
   await startAddingPeople(page, 'Import a list');
-  await expect(getButton(page, 'Choose a file')).toBeVisible();
-  await captureScreen(page, 'people-import-source');
+  await captureWhenVisible(getButton(page, 'Choose a file'), 'people-import-source');
 
   await previewPastedRows(page, [
     ['Name', 'Email', 'Class', 'Role'],
@@ -78,13 +104,11 @@ test('import', async ({ server, openApp }) => {
     ['Yusuf Demir', '', 'Class 9C', 'Teacher'],
     ['Ivy Chen', 'ivy.example.org', 'Class 9C', 'Pupil'],
   ]);
-  await expect(getTab(page, 'Need fixing: 2')).toBeVisible();
-  await captureScreen(page, 'people-import-preview');
+  await captureWhenVisible(getTab(page, 'Need fixing: 2'), 'people-import-preview');
 
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'people-import-confirmation');
 
   await getButton(page, 'Import').click();
-  await expect(getHeading(page, '3 people imported')).toBeVisible();
-  await captureScreen(page, 'people-import-result');
+  await captureWhenVisible(getHeading(page, '3 people imported'), 'people-import-result');
 });

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
@@ -25,8 +25,7 @@ const CONTENT = {
 const captureSheet = async (page, buttonName, title, screenName) => {
   await page.getByRole('button', { name: buttonName }).click();
   const sheet = page.getByRole('dialog', { name: title });
-  await expect(sheet).toBeVisible();
-  await captureScreen(page, screenName);
+  await captureWhenVisible(sheet, screenName);
   await getButton(sheet, 'Done').click();
   await expect(sheet).toBeHidden();
 };
@@ -34,22 +33,18 @@ const captureSheet = async (page, buttonName, title, screenName) => {
 test('member Home and guidance', async ({ server, openApp, setClock }) => {
   const { people, groups } = await createMemberScenario(server, CONTENT);
   const page = await openApp(people.mei);
-  await expect(page.getByText('Due by 08:30 · Last 36.5 °C, yesterday')).toBeVisible();
-  await captureScreen(page, 'member-home');
+  await captureWhenVisible(page.getByText('Due by 08:30 · Last 36.5 °C, yesterday'), 'member-home');
 
   await server.as(people.admin).post(`/groups/${groups.a.id}/remind`);
   await setClock('2026-03-10T08:40:00Z');
-  await expect(page.getByText('Please record your temperature')).toBeVisible();
-  await captureScreen(page, 'member-home-overdue');
+  await captureWhenVisible(page.getByText('Please record your temperature'), 'member-home-overdue');
 
   await setOnline(page, false);
   await recordTemperature(page, '376');
-  await expect(getHeading(page, 'Fever: 37.5 °C or above')).toBeVisible();
-  await captureScreen(page, 'member-home-fever');
+  await captureWhenVisible(getHeading(page, 'Fever: 37.5 °C or above'), 'member-home-fever');
 
   await getButton(page, 'Read the full guidance').click();
-  await expect(getHeading(page, 'Fever guidance')).toBeVisible();
-  await captureScreen(page, 'guidance');
+  await captureWhenVisible(getHeading(page, 'Fever guidance'), 'guidance');
 });
 
 test('member Home while away, and after an earlier fever', async ({ server, openApp }) => {
@@ -62,12 +57,10 @@ test('member Home while away, and after an earlier fever', async ({ server, open
     ],
   });
   const absentPage = await openApp(people.ben);
-  await expect(getHeading(absentPage, 'Away until 13 Mar')).toBeVisible();
-  await captureScreen(absentPage, 'member-home-away');
+  await captureWhenVisible(getHeading(absentPage, 'Away until 13 Mar'), 'member-home-away');
 
   const page = await openApp(people.mei);
-  await expect(page.getByText('38.4 °C at 06:10')).toBeVisible();
-  await captureScreen(page, 'member-home-earlier-fever');
+  await captureWhenVisible(page.getByText('38.4 °C at 06:10'), 'member-home-earlier-fever');
 });
 
 test('record form', async ({ server, openApp }) => {
@@ -92,8 +85,7 @@ test('an administrator’s own fever, and the proxy record form', async ({ serve
     readings: [{ person: 'admin', valueC: 38.1 }],
   });
   const page = await openApp(people.admin);
-  await expect(getHeading(page, 'Fever: 37.5 °C or above')).toBeVisible();
-  await captureScreen(page, 'admin-own-fever');
+  await captureWhenVisible(getHeading(page, 'Fever: 37.5 °C or above'), 'admin-own-fever');
 
   await getButton(page, 'Fill in for Ben Carter').click();
   await pressKeys(page, '3');
@@ -119,6 +111,5 @@ test('unsent entries', async ({ server, openApp }) => {
   await recordTemperature(page, '381');
 
   await getButton(page, 'Review').click();
-  await expect(page.getByText('Waiting to send', { exact: true })).toBeVisible();
-  await captureScreen(page, 'unsent');
+  await captureWhenVisible(page.getByText('Waiting to send', { exact: true }), 'unsent');
 });

@@ -1,14 +1,10 @@
-import { captureScreen } from '../support/captureScreen';
+import { signIn } from '../support/accounts';
+import { captureWhenVisible } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, getHeading } from '../support/locators';
 import { delayRequests, failRequests } from '../support/network';
 import { createRecordsScenario, getRecordRows } from '../support/records';
-
-const captureWhenVisible = async (locator, name) => {
-  await expect(locator).toBeVisible();
-  await captureScreen(locator.page(), name);
-};
 
 test("the chief administrator's Home", async ({ server, openApp, setClock }) => {
   const { people } = await createRecordsScenario(server);
@@ -27,7 +23,15 @@ test('a new organisation', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation({
     people: { chief: { name: 'Grace Adeyemi' } },
   });
-  const page = await openApp(people.chief);
+  const page = await openApp();
+  const restoreSummary = await failRequests(page, 'GET /daily-summary');
+  const releaseSummary = await delayRequests(page, 'GET /daily-summary');
+  await signIn(page, people.chief);
+  await captureWhenVisible(getButton(page, 'Export report'), 'chief-home-loading');
+  releaseSummary();
+  await captureWhenVisible(getButton(page, 'Retry'), 'chief-home-error');
+  await restoreSummary();
+  await getButton(page, 'Retry').click();
   await captureWhenVisible(page.getByText('First steps'), 'chief-home-new');
 
   const releaseReadings = await delayRequests(page, 'GET /readings');
@@ -38,9 +42,12 @@ test('a new organisation', async ({ server, openApp }) => {
   await failRequests(page, 'GET /readings');
   await page.getByRole('checkbox', { name: 'Fever' }).click();
   await captureWhenVisible(getButton(page, 'Retry'), 'records-error');
+  await setOnline(page, false);
+  await page.getByRole('checkbox', { name: 'Filled in' }).click();
+  await captureWhenVisible(getHeading(page, 'You’re offline'), 'records-offline');
 });
 
-test('Records and the report', async ({ server, openApp }) => {
+test('Records', async ({ server, openApp }) => {
   const { people } = await createRecordsScenario(server);
   const page = await openApp(people.chief);
   await page.getByRole('tab', { name: 'Records' }).click();
@@ -50,12 +57,27 @@ test('Records and the report', async ({ server, openApp }) => {
   await page.getByRole('radio', { name: 'Last 30 days' }).click();
   await page.getByTestId('fever-bar-2026-03-03').click();
   await captureWhenVisible(page.getByText('Tuesday 3 March · 2 readings'), 'records-day');
+});
 
-  await getButton(page, 'Export').click();
+test('the report', async ({ server, openApp }) => {
+  const { people } = await createRecordsScenario(server);
+  await server.setSmtpRefusalCode(550);
+  const page = await openApp(people.chief);
+  await getButton(page, 'Export report').click();
+  await expect(page.getByText('No reports yet')).toBeVisible();
+  const releaseReports = await delayRequests(page, 'GET /reports');
   await getButton(page, 'Email report').click();
-  await expect(getButton(page, 'New report')).toBeVisible();
+  await captureWhenVisible(getHeading(page, 'Preparing your report'), 'export-queued');
   await server.getMail(people.chief.email);
-  await captureWhenVisible(page.getByRole('heading', { name: 'Report sent' }), 'export-sent');
+  releaseReports();
+  await captureWhenVisible(getHeading(page, 'Report not sent'), 'export-failed');
+
+  await server.setSmtpRefusalCode(null);
+  await getButton(page, 'Retry').click();
+  await expect.poll(() => server.getMail(people.chief.email)).toHaveLength(1);
+  await captureWhenVisible(getHeading(page, 'Report sent'), 'export-sent');
   await getButton(page, 'New report').click();
   await captureWhenVisible(page.getByText('Recent reports'), 'export');
+  await setOnline(page, false);
+  await captureWhenVisible(page.getByText('Exporting needs a connection'), 'export-offline');
 });

@@ -1,7 +1,9 @@
-import { captureScreen } from '../support/captureScreen';
+import { signIn } from '../support/accounts';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton, getHeading, getTab } from '../support/locators';
+import { delayRequests, failRequests } from '../support/network';
 import { startBatchEntry } from '../support/roster';
 
 const NAMES = {
@@ -78,21 +80,32 @@ test('roster', async ({ server, openApp, setClock }) => {
   await page.getByRole('radio', { name: /Class 7B/ }).click();
   await setOnline(page, false);
   await setClock('2026-03-11T07:40:00Z');
-  await expect(page.getByText('Today’s statuses aren’t known yet')).toBeVisible();
-  await captureScreen(page, 'roster-outdated');
+  await captureWhenVisible(page.getByText('Today’s statuses aren’t known yet'), 'roster-outdated');
 });
 
 test('empty rosters', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation(SCHOOL);
 
   const adminPage = await openApp(people.unassigned);
-  await expect(getHeading(adminPage, 'You don’t manage a group yet')).toBeVisible();
-  await captureScreen(adminPage, 'roster-no-group');
+  await captureWhenVisible(
+    getHeading(adminPage, 'You don’t manage a group yet'),
+    'roster-no-group',
+  );
 
   const chiefPage = await openApp(people.chief);
   await chiefPage.getByRole('button', { name: /Choir/ }).click();
-  await expect(getHeading(chiefPage, 'Nobody in Choir yet')).toBeVisible();
-  await captureScreen(chiefPage, 'roster-empty');
+  await captureWhenVisible(getHeading(chiefPage, 'Nobody in Choir yet'), 'roster-empty');
+});
+
+test('a roster that does not load', async ({ server, openApp }) => {
+  const { people } = await server.createOrganisation(SCHOOL);
+  const page = await openApp();
+  await failRequests(page, 'GET /roster');
+  const releaseRoster = await delayRequests(page, 'GET /roster');
+  await signIn(page, people.admin);
+  await captureWhenVisible(getHeading(page, 'Hello, Daniel Okafor'), 'roster-loading');
+  releaseRoster();
+  await captureWhenVisible(getButton(page, 'Retry'), 'roster-error');
 });
 
 test('batch entry', async ({ server, openApp }) => {
@@ -130,6 +143,5 @@ test('batch entry', async ({ server, openApp }) => {
   await tapKeys('365');
   await setOnline(page, true);
   await getButton(page, 'Done').click();
-  await expect(getHeading(page, 'Everyone here has measured')).toBeVisible();
-  await captureScreen(page, 'roster-complete');
+  await captureWhenVisible(getHeading(page, 'Everyone here has measured'), 'roster-complete');
 });
