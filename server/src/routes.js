@@ -50,7 +50,7 @@ export function createRouter(dependencies) {
     createRosterService(dependencies),
     createDailySummaryService(dependencies),
   );
-  addHealthRoutes(router, dependencies.repositories.health);
+  addHealthRoutes(router, dependencies);
   addSessionRoutes(router, createSessionService(dependencies));
   addRegistrationRoutes(router, createRegistrationService(dependencies));
   addPasswordResetRoutes(router, createPasswordResetService(dependencies));

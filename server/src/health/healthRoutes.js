@@ -1,11 +1,11 @@
 import { ApiError } from '../errors.js';
 
-export function addHealthRoutes(router, healthRepository) {
+export function addHealthRoutes(router, { repositories, logger }) {
   router.get('/health', async (request, response) => {
     try {
-      await healthRepository.ping();
+      await repositories.health.ping();
     } catch (error) {
-      request.log.error({ error }, 'Database ping failed');
+      logger.error({ error }, 'Database ping failed');
       throw new ApiError('service_unavailable', 'The database is unavailable');
     }
     response.status(204).end();

@@ -52,3 +52,8 @@ export function createPage(rows, limit, getSortKey) {
       : null;
   return { items, nextCursor };
 }
+
+/** Removes the internal tie-breaker of a sort key from a list item. */
+export function omitSequenceNumber({ sequenceNumber, ...item }) {
+  return item;
+}

@@ -1,14 +1,12 @@
-import pinoHttp from 'pino-http';
-
 /** Logs one line per request. Query strings, headers and bodies hold secrets and are left out. */
 export function createRequestLogger(logger) {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: (request) => ({ method: request.method, path: request.path }),
-      res: (response) => ({ statusCode: response.statusCode }),
-      err: () => undefined,
-    },
-  });
+  return function logRequest({ method, path }, response, next) {
+    const startTime = performance.now();
+    response.on('close', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      const message = response.writableFinished ? 'Request completed' : 'Request aborted';
+      logger.info({ method, path, statusCode: response.statusCode, durationMs }, message);
+    });
+    next();
+  };
 }

@@ -1,13 +1,13 @@
 import {
   assertCanManageGroup,
-  assertCanViewPerson,
   getScope,
+  getViewablePerson,
   isAdministrator,
 } from '../access/access.js';
 import { assertDateRange } from '../dateRange.js';
 import { addDays, getLocalDate } from '../dates.js';
 import { ApiError, assertFound } from '../errors.js';
-import { createPage, decodeCursor } from '../http/paging.js';
+import { createPage, decodeCursor, omitSequenceNumber } from '../http/paging.js';
 
 const DEFAULT_TOTALS_DAY_COUNT = 31;
 const MAX_TOTALS_DAY_COUNT = 366;
@@ -34,10 +34,6 @@ function decodeReadingCursor(cursor) {
   return { localDate, measuredAt, sequenceNumber };
 }
 
-function omitSequenceNumber({ sequenceNumber, ...reading }) {
-  return reading;
-}
-
 function formatRevision(revision) {
   const { action, changedById, changedByName, changedAt } = revision;
   const { valueC, method, measuredAt, symptoms, note, isFever } = revision;
@@ -47,9 +43,7 @@ function formatRevision(revision) {
 
 export function createReadingQueryService({ repositories, clock }) {
   async function assertPersonInScope(caller, personId) {
-    if (personId === caller.personId) return;
-    const person = await repositories.people.findById(caller.orgId, personId);
-    assertCanViewPerson(caller, assertFound(person, 'Person', personId));
+    if (personId !== caller.personId) await getViewablePerson(repositories, caller, personId);
   }
 
   /** Converts `query` to a repository filter that cannot match outside the caller's scope. */

@@ -1,4 +1,4 @@
-import { assertCanViewPerson } from '../access/access.js';
+import { getViewablePerson } from '../access/access.js';
 import { ApiError, assertFound } from '../errors.js';
 import { needsFeverAlert, scheduleFeverAlert } from '../feverAlerts/feverAlertJobs.js';
 import { insertIfAbsent } from '../sync/insertIfAbsent.js';
@@ -26,9 +26,7 @@ export function createReadingWriteService({ repositories, runInTransaction, cloc
       const { name, referenceNumber, groupId, groupName } = caller;
       return { id: caller.personId, name, referenceNumber, groupId, groupName, status: 'active' };
     }
-    const person = await repositories.people.findById(caller.orgId, personId);
-    assertCanViewPerson(caller, assertFound(person, 'Person', personId));
-    return person;
+    return getViewablePerson(repositories, caller, personId);
   }
 
   function buildReading(caller, subject, input, now) {
@@ -64,7 +62,7 @@ export function createReadingWriteService({ repositories, runInTransaction, cloc
       'Reading',
       id,
     );
-    assertCanViewPerson(caller, await transaction.people.findById(caller.orgId, reading.personId));
+    await getViewablePerson(transaction, caller, reading.personId);
     return reading;
   }
 

@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { assertDateRange } from '../dateRange.js';
 import { assertFound } from '../errors.js';
-import { createPage, decodeCursor } from '../http/paging.js';
+import { createPage, decodeCursor, omitSequenceNumber } from '../http/paging.js';
 import { consumeRateLimit } from '../http/rateLimit.js';
 import { enqueueJobs } from '../jobs/jobQueue.js';
 import { REPORTS_PER_PERSON } from '../rateLimits.js';
 import { REPORT_JOB } from './reportJob.js';
 
 const MAX_REPORT_DAY_COUNT = 31;
-
-function omitSequenceNumber({ sequenceNumber, ...report }) {
-  return report;
-}
 
 export function createReportService({ repositories, runInTransaction, createRateLimiter, clock }) {
   const rateLimiter = createRateLimiter(REPORTS_PER_PERSON);
