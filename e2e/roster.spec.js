@@ -47,6 +47,21 @@ test('lists the two unmeasured people of three, and one after a proxy reading', 
   await expect(getRow(memberPage, /36\.5.*Entered by group administrator/)).toBeVisible();
 });
 
+test('lists the fevers after the last unmeasured person is filled in', async ({
+  server,
+  openApp,
+}) => {
+  const { people } = await createClass(server, {
+    readings: [{ person: 'mei', valueC: 38 }, { person: 'amara' }],
+  });
+  const page = await openApp(people.admin);
+  await fillIn(page, 'Ben Carter', '365');
+
+  await getButton(page, 'See who has a fever').click();
+
+  await expect(getRow(page, 'Mei Lin')).toBeVisible();
+});
+
 test('reminds the unmeasured by email and on their Home', async ({ server, openApp }) => {
   const { people } = await createClass(server, { people: { pupil: { group: 'a', email: null } } });
   const page = await openApp(people.admin);

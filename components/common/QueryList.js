@@ -20,6 +20,10 @@ const getEntryType = (entry) => entry.type;
 // Anchoring to a row would scroll newly prepended rows out of view; the scroll offset is kept instead.
 const CONTENT_POSITION = { disabled: true };
 
+// FlashList's height estimate can round below zero after it measures hidden rows. It then renders
+// no new row until it has measured one, so an empty list keeps this blank entry mounted.
+const BLANK_ENTRIES = [{ type: 'blank', key: 'blank' }];
+
 /** A virtualised list with the loading, empty, error, offline, refresh and paging states of `query`. */
 const QueryList = ({
   query,
@@ -46,7 +50,8 @@ const QueryList = ({
     () => flattenSections(sections ?? [{ key: 'items', items: items ?? [] }], keyExtractor),
     [sections, items, keyExtractor],
   );
-  const hasContent = entries.length > 0 || !(isLoading || isFailed);
+  const isEmpty = entries.length === 0;
+  const hasContent = !isEmpty || !(isLoading || isFailed);
 
   const renderEntry = useCallback(
     ({ item: entry }) => (
@@ -62,7 +67,7 @@ const QueryList = ({
 
   return (
     <FlashList
-      data={entries}
+      data={isEmpty ? BLANK_ENTRIES : entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
@@ -80,12 +85,14 @@ const QueryList = ({
           <View />
         </View>
       }
-      ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
-        <View style={[styles.footer, hasFloatingButton && styles.floatingButtonClearance]}>
-          <NextPageStatus query={query} />
-          {footer}
-        </View>
+        <>
+          {isEmpty && renderPlaceholder()}
+          <View style={[styles.footer, hasFloatingButton && styles.floatingButtonClearance]}>
+            <NextPageStatus query={query} />
+            {footer}
+          </View>
+        </>
       }
       {...listProps}
     />

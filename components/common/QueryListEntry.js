@@ -4,10 +4,11 @@ import { spacing } from '../../theme/tokens';
 import RowFrame from './RowFrame';
 import SectionLabel from './SectionLabel';
 
-/** Renders one entry produced by `flattenSections`. */
+/** Renders one entry produced by `flattenSections`, or the blank entry of an empty list. */
 const QueryListEntry = ({ entry, renderItem, isFramed }) => {
   const { type, section, item, isFirst, isLast } = entry;
 
+  if (type === 'blank') return null;
   if (type === 'header') {
     return (
       <View
