@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   small: { paddingTop: spacing.xl },
   disc: { marginBottom: spacing.sm },
   message: { maxWidth: 280 },
-  action: { marginTop: spacing.lg },
+  action: { minWidth: 140, marginTop: spacing.lg },
 });
 
 export default EmptyState;

@@ -19,7 +19,7 @@ const UNEXPECTED = {
   icon: 'alert-circle-outline',
   tone: 'danger',
   title: 'This didn’t load',
-  message: 'Something went wrong. Try again in a moment.',
+  message: 'Something went wrong. Please try again.',
 };
 
 const CONTENT_BY_CODE = {
