@@ -5,6 +5,9 @@ import AppText from './AppText';
 import Button from './Button';
 import IconDisc from './IconDisc';
 import TextSlot from './TextSlot';
+import useIsTextEnlarged from './useIsTextEnlarged';
+
+const MIN_REGULAR_HEIGHT = 640;
 
 const EmptyState = ({
   icon,
@@ -16,18 +19,22 @@ const EmptyState = ({
   isCompact,
   style,
 }) => {
-  const { height: windowHeight } = useWindowDimensions();
-  const isSmall = isCompact || windowHeight < 640;
+  const isWindowShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isTextEnlarged = useIsTextEnlarged();
+  const isSmall = isCompact || isWindowShort;
+  const hasIcon = !isCompact || !(isWindowShort || isTextEnlarged);
 
   return (
     <View style={[styles.container, isSmall && styles.small, style]}>
-      <IconDisc
-        icon={icon}
-        tone={tone}
-        size={isSmall ? 72 : 144}
-        iconSize={isSmall ? 32 : 56}
-        style={styles.disc}
-      />
+      {hasIcon && (
+        <IconDisc
+          icon={icon}
+          tone={tone}
+          size={isSmall ? 72 : 144}
+          iconSize={isSmall ? 32 : 56}
+          style={styles.disc}
+        />
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
