@@ -107,7 +107,14 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     fontSize: typography.body.fontSize,
   },
-  multiline: { minHeight: 120, maxHeight: 240, paddingTop: spacing.lg, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    maxHeight: 240,
+    marginVertical: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: 0,
+    textAlignVertical: 'top',
+  },
   revealButton: { marginLeft: -spacing.md, marginRight: 6 },
 });
 
