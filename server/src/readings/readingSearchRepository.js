@@ -48,7 +48,10 @@ export function createReadingSearchRepository(database) {
       return { ...filter, personIds: filter.personId && [filter.personId] };
     }
     const personQuery = queryPersonIds(orgId, filter);
-    const people = await personQuery.clone().limit(MAX_PERSON_ID_COUNT + 1);
+    const idQuery = personQuery.clone().limit(MAX_PERSON_ID_COUNT + 1);
+    // A search reads every name, and this index holds them all without row lookups.
+    if (!filter.scope && !filter.personId) idQuery.fromRaw('people force index (people_by_name)');
+    const people = await idQuery;
     return people.length > MAX_PERSON_ID_COUNT
       ? { ...filter, personQuery }
       : { ...filter, personIds: people.map(({ id }) => id) };
