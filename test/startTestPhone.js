@@ -8,17 +8,55 @@ import { createTestServices } from './createTestServices';
 
 const waitUntil = (assertion) => waitFor(assertion, { interval: 1 });
 
+const NEVER_SETTLED = new Promise(() => {});
+
+/**
+ * Returns the services of one app process. After `killProcess`, its calls never settle, so work
+ * that was in flight cannot write to the storage that the next process uses.
+ */
+const createProcessServices = (services) => {
+  let isRunning = true;
+  const bindToProcess =
+    (callService) =>
+    async (...args) => {
+      if (!isRunning) return NEVER_SETTLED;
+      return callService(...args).finally(() => (isRunning ? undefined : NEVER_SETTLED));
+    };
+  const bindStorage = ({ getItem, setItem, removeItem }) => ({
+    getItem: bindToProcess(getItem),
+    setItem: bindToProcess(setItem),
+    removeItem: bindToProcess(removeItem),
+  });
+
+  return {
+    processServices: {
+      ...services,
+      httpAdapter: bindToProcess(services.httpAdapter),
+      storage: bindStorage(services.storage),
+      secureStorage: bindStorage(services.secureStorage),
+    },
+    killProcess: () => {
+      isRunning = false;
+    },
+  };
+};
+
 /** Runs the store without screens against `server`, signed in as `person`. Call `stop` after use. */
 export const startTestPhone = async (server, person) => {
   const { services, device } = createTestServices({ apiUrl: server.apiUrl });
   const sendHttpRequest = services.httpAdapter.getMockImplementation();
   let store;
-  let stopStore;
+  let stopProcess;
 
   const launch = async () => {
-    const createdStore = createStore(services);
+    const { processServices, killProcess } = createProcessServices(services);
+    const createdStore = createStore(processServices);
     store = createdStore.store;
-    stopStore = createdStore.startStore();
+    const stopStore = createdStore.startStore();
+    stopProcess = () => {
+      stopStore();
+      killProcess();
+    };
     await waitUntil(() => expect(selectSessionStatus(store.getState())).not.toBe('restoring'));
   };
 
@@ -39,9 +77,9 @@ export const startTestPhone = async (server, person) => {
     signInAs,
     dispatch: (action) => store.dispatch(action),
     select: (selector) => selector(store.getState()),
-    stop: () => stopStore(),
+    stop: () => stopProcess(),
     restart: () => {
-      stopStore();
+      stopProcess();
       return launch();
     },
     /** Routes the next request through `handleRequest(config, sendHttpRequest)`. */
