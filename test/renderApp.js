@@ -22,12 +22,32 @@ const REAL_TIMER_APIS = [
   'setTimeout',
 ];
 
+// React Native loads these on first use. With a cold Babel cache, that blocks the event loop for
+// long enough to time out a request that is in flight.
+const LAZY_COMPONENT_NAMES = [
+  'ActivityIndicator',
+  'FlatList',
+  'KeyboardAvoidingView',
+  'Pressable',
+  'RefreshControl',
+  'ScrollView',
+  'Text',
+  'TextInput',
+];
+
+const loadLazyComponents = () => {
+  const reactNative = require('react-native');
+  const { View, ScrollView } = reactNative.Animated;
+  return [View, ScrollView, ...LAZY_COMPONENT_NAMES.map((name) => reactNative[name])];
+};
+
 /**
  * Registers hooks that run the in-memory server for the calling test file, and returns its client.
  * `setClock` moves both the server and the phone, and each test starts at TEST_NOW.
  */
 export const setUpTestServer = () => {
   const server = {};
+  loadLazyComponents();
 
   beforeAll(async () => {
     const client = await startTestServer({ storage: 'memory' });
