@@ -1,7 +1,7 @@
-import ConnectionNotice from '../components/people/ConnectionNotice';
+import FormScreen from '../components/form/FormScreen';
 import PersonFields from '../components/people/PersonFields';
-import SettingsForm from '../components/settings/SettingsForm';
 import Banner from '../components/status/Banner';
+import ConnectionNotice from '../components/status/ConnectionNotice';
 import { useCreatePersonMutation } from '../store/endpoints/peopleApi';
 import { getPersonFormValues, personSchema } from '../utils/personForm';
 
@@ -17,7 +17,7 @@ const AddPersonScreen = ({ route }) => {
     createPerson({ name, email: email ?? undefined, groupId, referenceNumber }).unwrap();
 
   return (
-    <SettingsForm
+    <FormScreen
       title="Add without a sign-in"
       submitLabel="Add person"
       successMessage="Person added"
@@ -32,7 +32,7 @@ const AddPersonScreen = ({ route }) => {
           <PersonFields form={form} emailProps={EMAIL_PROPS} hasRole={false} />
         </>
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

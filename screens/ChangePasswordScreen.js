@@ -1,7 +1,7 @@
 import ForgotPasswordLink from '../components/account/ForgotPasswordLink';
 import NewPasswordField from '../components/account/NewPasswordField';
+import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
-import SettingsForm from '../components/settings/SettingsForm';
 import Banner from '../components/status/Banner';
 import { useMe } from '../hooks/useMe';
 import { useChangePasswordMutation } from '../store/endpoints/accountApi';
@@ -12,7 +12,7 @@ const ChangePasswordScreen = () => {
   const [changePassword] = useChangePasswordMutation();
 
   return (
-    <SettingsForm
+    <FormScreen
       title="Change password"
       successMessage="Password changed."
       schema={changePasswordSchema}
@@ -36,7 +36,7 @@ const ChangePasswordScreen = () => {
           <Banner message="You stay signed in here. Other phones will be signed out." />
         </>
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

@@ -1,9 +1,9 @@
+import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
 import AdminsField from '../components/groups/AdminsField';
 import GroupActionRows from '../components/groups/GroupActionRows';
 import ScheduleFields from '../components/groups/ScheduleFields';
-import ConnectionNotice from '../components/people/ConnectionNotice';
-import SettingsForm from '../components/settings/SettingsForm';
+import ConnectionNotice from '../components/status/ConnectionNotice';
 import { MAX_GROUP_NAME_LENGTH } from '../data/limits';
 import { useCreateGroupMutation, useUpdateGroupMutation } from '../store/endpoints/groupsApi';
 import { getChangedFields } from '../utils/changedFields';
@@ -28,7 +28,7 @@ const GroupFormScreen = ({ route }) => {
   };
 
   return (
-    <SettingsForm
+    <FormScreen
       title={group ? 'Edit group' : 'New group'}
       successMessage={group ? 'Changes saved' : 'Group added'}
       schema={groupSchema}
@@ -52,7 +52,7 @@ const GroupFormScreen = ({ route }) => {
           {group && <GroupActionRows group={group} onDeleted={leaveScreen} />}
         </>
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

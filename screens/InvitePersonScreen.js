@@ -1,6 +1,6 @@
-import ConnectionNotice from '../components/people/ConnectionNotice';
+import FormScreen from '../components/form/FormScreen';
 import PersonFields from '../components/people/PersonFields';
-import SettingsForm from '../components/settings/SettingsForm';
+import ConnectionNotice from '../components/status/ConnectionNotice';
 import { useCreateInvitationMutation } from '../store/endpoints/peopleApi';
 import { getPersonFormValues, invitationSchema, PERSON_ERROR_FIELDS } from '../utils/personForm';
 
@@ -14,7 +14,7 @@ const InvitePersonScreen = ({ route }) => {
     createInvitation({ ...fields, referenceNumber: referenceNumber ?? undefined }).unwrap();
 
   return (
-    <SettingsForm
+    <FormScreen
       title="Invite by email"
       submitLabel="Send invitation"
       successMessage="Invitation sent"
@@ -29,7 +29,7 @@ const InvitePersonScreen = ({ route }) => {
           <PersonFields form={form} emailProps={EMAIL_PROPS} />
         </>
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

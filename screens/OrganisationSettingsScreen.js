@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
+import IconRow from '../components/common/IconRow';
 import RowGroup from '../components/common/RowGroup';
+import FormScreen from '../components/form/FormScreen';
 import SegmentedField from '../components/form/SegmentedField';
 import SelectField from '../components/form/SelectField';
 import TextField from '../components/form/TextField';
-import SettingsForm from '../components/settings/SettingsForm';
-import SettingsRow from '../components/settings/SettingsRow';
 import ThresholdField from '../components/settings/ThresholdField';
 import { createOptions, ORGANISATION_TYPE_LABELS } from '../data/labels';
 import { useMe } from '../hooks/useMe';
@@ -21,7 +21,7 @@ const OrganisationSettingsScreen = ({ navigation }) => {
   const timezoneOptions = useMemo(() => createTimezoneOptions(timezone), [timezone]);
 
   return (
-    <SettingsForm
+    <FormScreen
       title={isPersonal ? 'Log settings' : 'Organisation settings'}
       successMessage="Settings saved."
       schema={organisationSchema}
@@ -45,7 +45,7 @@ const OrganisationSettingsScreen = ({ navigation }) => {
           />
           {!isPersonal && (
             <RowGroup>
-              <SettingsRow
+              <IconRow
                 icon="trash-outline"
                 tone="danger"
                 title="Delete organisation"
@@ -55,7 +55,7 @@ const OrganisationSettingsScreen = ({ navigation }) => {
           )}
         </>
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

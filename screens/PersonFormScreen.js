@@ -1,8 +1,8 @@
 import QueryContent from '../components/common/QueryContent';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
+import FormScreen from '../components/form/FormScreen';
 import PersonEditor from '../components/people/PersonEditor';
-import SettingsForm from '../components/settings/SettingsForm';
 import { useGetPersonQuery, useUpdatePersonMutation } from '../store/endpoints/peopleApi';
 import { getChangedFields } from '../utils/changedFields';
 import {
@@ -31,7 +31,7 @@ const PersonFormScreen = ({ route }) => {
     updatePerson({ id: person.id, ...getChangedFields(person, values) }).unwrap();
 
   return (
-    <SettingsForm
+    <FormScreen
       key={person.id}
       title={TITLE}
       successMessage="Changes saved"
@@ -41,7 +41,7 @@ const PersonFormScreen = ({ route }) => {
       onSubmit={handleSubmit}
     >
       {(form, leaveScreen) => <PersonEditor person={person} form={form} onRemoved={leaveScreen} />}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

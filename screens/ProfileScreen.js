@@ -1,8 +1,8 @@
 import AppText from '../components/common/AppText';
 import DetailRow from '../components/common/DetailRow';
 import RowGroup from '../components/common/RowGroup';
+import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
-import SettingsForm from '../components/settings/SettingsForm';
 import { ROLE_LABELS } from '../data/labels';
 import { useMe } from '../hooks/useMe';
 import { useUpdateMeMutation } from '../store/endpoints/meApi';
@@ -25,7 +25,7 @@ const ProfileScreen = () => {
   const [updateMe] = useUpdateMeMutation();
 
   return (
-    <SettingsForm
+    <FormScreen
       title="Profile"
       successMessage="Profile saved."
       schema={profileSchema}
@@ -54,7 +54,7 @@ const ProfileScreen = () => {
           )}
         </>
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 };
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import CheckEmailView from '../components/account/CheckEmailView';
-import FormFooter from '../components/account/FormFooter';
 import PrivacyNoticeLink from '../components/account/PrivacyNoticeLink';
 import RegistrationFields from '../components/account/RegistrationFields';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import DiscardGuard from '../components/form/DiscardGuard';
+import FormFooter from '../components/form/FormFooter';
 import Banner from '../components/status/Banner';
 import { INVITATION_HINT } from '../data/accountText';
 import { useDeviceServices } from '../hooks/useDeviceServices';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import SignOutDialog from '../components/account/SignOutDialog';
+import IconRow from '../components/common/IconRow';
 import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/common/Screen';
 import SectionLabel from '../components/common/SectionLabel';
@@ -10,7 +11,6 @@ import FeverAlertRow from '../components/settings/FeverAlertRow';
 import OrganisationRows from '../components/settings/OrganisationRows';
 import ProfileHero from '../components/settings/ProfileHero';
 import SettingsHeader from '../components/settings/SettingsHeader';
-import SettingsRow from '../components/settings/SettingsRow';
 import { useMe } from '../hooks/useMe';
 import { selectUnsentEntries } from '../store/outbox/outboxSlice';
 import { signOut } from '../store/session/sessionThunks';
@@ -28,17 +28,17 @@ const SettingsScreen = ({ navigation }) => {
 
       <SectionLabel>Account</SectionLabel>
       <RowGroup>
-        <SettingsRow
+        <IconRow
           icon="person-outline"
           title="Profile"
           onPress={() => navigation.navigate('Profile')}
         />
-        <SettingsRow
+        <IconRow
           icon="key-outline"
           title="Change password"
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <SettingsRow
+        <IconRow
           icon={unsentCount > 0 ? 'cloud-offline-outline' : 'cloud-done-outline'}
           tone={unsentCount > 0 ? 'warning' : 'primary'}
           title="Unsent items"
@@ -59,12 +59,12 @@ const SettingsScreen = ({ navigation }) => {
 
       <SectionLabel>More</SectionLabel>
       <RowGroup>
-        <SettingsRow
+        <IconRow
           icon="information-circle-outline"
           title="About and privacy"
           onPress={() => navigation.navigate('About')}
         />
-        <SettingsRow
+        <IconRow
           icon="log-out-outline"
           title="Sign out"
           hasChevron={false}
@@ -72,7 +72,7 @@ const SettingsScreen = ({ navigation }) => {
         />
       </RowGroup>
       <RowGroup>
-        <SettingsRow
+        <IconRow
           icon="trash-outline"
           tone="danger"
           title="Delete my account"

@@ -4,8 +4,8 @@ import { useMe } from '../../hooks/useMe';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import DiscardGuard from '../form/DiscardGuard';
+import FormFooter from '../form/FormFooter';
 import AuthBackdrop from './AuthBackdrop';
-import FormFooter from './FormFooter';
 import SwitchAccountDialog from './SwitchAccountDialog';
 
 /**

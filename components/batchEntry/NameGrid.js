@@ -10,7 +10,7 @@ import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
 import SegmentedControl from '../common/SegmentedControl';
 import useScaledWindowWidth from '../common/useScaledWindowWidth';
-import NoMatchesState from '../roster/NoMatchesState';
+import NoMatchesState from '../people/NoMatchesState';
 import BatchEntryHeader from './BatchEntryHeader';
 import LastStepBanner from './LastStepBanner';
 import NameTile from './NameTile';

@@ -11,7 +11,7 @@ import Avatar from '../common/Avatar';
 import ListRow from '../common/ListRow';
 import QueryList from '../common/QueryList';
 import SearchField from '../common/SearchField';
-import NoMatchesState from '../roster/NoMatchesState';
+import NoMatchesState from '../people/NoMatchesState';
 
 const getUnavailableReason = (person, selectedIds) => {
   if (selectedIds.includes(person.id)) return 'Already added';

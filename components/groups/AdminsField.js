@@ -6,11 +6,11 @@ import { spacing } from '../../theme/tokens';
 import Avatar from '../common/Avatar';
 import BottomSheet from '../common/BottomSheet';
 import IconButton from '../common/IconButton';
+import IconRow from '../common/IconRow';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionLabel from '../common/SectionLabel';
 import FieldMessage from '../form/FieldMessage';
-import SettingsRow from '../settings/SettingsRow';
 import AdminCandidateList from './AdminCandidateList';
 
 /** The `admins` field of the group form: an array of `{ id, name }`. */
@@ -43,7 +43,7 @@ const AdminsField = ({ control }) => {
             }
           />
         ))}
-        <SettingsRow icon="add" title="Add administrator" onPress={() => setIsPicking(true)} />
+        <IconRow icon="add" title="Add administrator" onPress={() => setIsPicking(true)} />
       </RowGroup>
       <FieldMessage
         error={fieldState.error?.message}

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeleteGroupMutation, useGetGroupsQuery } from '../../store/endpoints/groupsApi';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatPeopleCount } from '../../utils/text';
+import ConfirmedActionRow from '../common/ConfirmedActionRow';
+import IconRow from '../common/IconRow';
 import RowGroup from '../common/RowGroup';
 import useSnackbar from '../common/useSnackbar';
-import ConfirmedActionRow from '../people/ConfirmedActionRow';
-import SettingsRow from '../settings/SettingsRow';
 
 /** Leads to the people of a group, or deletes a group that has none. */
 const GroupActionRows = ({ group, onDeleted }) => {
@@ -26,7 +26,7 @@ const GroupActionRows = ({ group, onDeleted }) => {
   return (
     <RowGroup>
       {personCount > 0 ? (
-        <SettingsRow
+        <IconRow
           icon="people-outline"
           title={formatPeopleCount(personCount)}
           subtitle={ERROR_MESSAGES.group_not_empty}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useCreateInvitationsMutation } from '../../store/endpoints/peopleApi';
 import { describeBulkInvitation } from '../../utils/people';
 import { formatPeopleCount } from '../../utils/text';
+import ActionDialog from '../common/ActionDialog';
 import useSnackbar from '../common/useSnackbar';
 import Banner from '../status/Banner';
-import ActionDialog from './ActionDialog';
 
 const InviteAllBanner = ({ invitableCount }) => {
   const { showSnackbar } = useSnackbar();

@@ -3,9 +3,9 @@ import {
   useRevokeInvitationMutation,
   useUpdatePersonMutation,
 } from '../../store/endpoints/peopleApi';
+import ConfirmedActionRow from '../common/ConfirmedActionRow';
 import RowGroup from '../common/RowGroup';
 import useSnackbar from '../common/useSnackbar';
-import ConfirmedActionRow from './ConfirmedActionRow';
 
 /** Revokes an invitation, deactivates or reactivates. Revoking removes a person who never joined. */
 const PersonAccessRows = ({ person, onRemoved }) => {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { getPersonFormValues } from '../../utils/personForm';
-import ConnectionNotice from './ConnectionNotice';
+import ConnectionNotice from '../status/ConnectionNotice';
 import PersonAccessRows from './PersonAccessRows';
 import PersonFields from './PersonFields';
 import PersonOverview from './PersonOverview';

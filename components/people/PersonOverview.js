@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { selectNowMs } from '../../store/deviceSlice';
 import { describeSignIn } from '../../utils/people';
 import Avatar from '../common/Avatar';
+import IconRow from '../common/IconRow';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
-import SettingsRow from '../settings/SettingsRow';
 import PersonStatusPill from './PersonStatusPill';
 
 const PersonOverview = ({ person }) => {
@@ -22,7 +22,7 @@ const PersonOverview = ({ person }) => {
         trailing={<PersonStatusPill status={person.status} />}
       />
       {person.status !== 'invited' && (
-        <SettingsRow
+        <IconRow
           icon="stats-chart-outline"
           title="Readings and history"
           onPress={() => navigation.navigate('MemberDetail', { person }, { pop: true })}

@@ -3,9 +3,9 @@ import { useImportPeopleMutation } from '../../store/endpoints/peopleApi';
 import { DEFAULT_SCHEDULE, scheduleSchema } from '../../utils/groups';
 import { IMPORT_ERROR_MESSAGES } from '../../utils/peopleImport';
 import { formatCount, formatPeopleCount } from '../../utils/text';
-import FormFooter from '../account/FormFooter';
 import AppText from '../common/AppText';
 import BottomSheet from '../common/BottomSheet';
+import FormFooter from '../form/FormFooter';
 import ScheduleFields from '../groups/ScheduleFields';
 import Banner from '../status/Banner';
 

@@ -9,7 +9,7 @@ import ScreenHeader from '../common/ScreenHeader';
 import DiscardGuard from '../form/DiscardGuard';
 import FormError from '../form/FormError';
 import TextField from '../form/TextField';
-import ConnectionNotice from '../people/ConnectionNotice';
+import ConnectionNotice from '../status/ConnectionNotice';
 import ImportExample from './ImportExample';
 
 /** `control` belongs to a form with the field `pastedText`; `loader` is from `useImportPreview`. */

@@ -1,11 +1,11 @@
+import IconRow from '../common/IconRow';
 import RowGroup from '../common/RowGroup';
-import SettingsRow from './SettingsRow';
 
 /** A card of explanations. Each of `items` is `{ icon, tone?, title, subtitle }`. */
 const InfoList = ({ items }) => (
   <RowGroup>
     {items.map((item) => (
-      <SettingsRow key={item.title} {...item} />
+      <IconRow key={item.title} {...item} />
     ))}
   </RowGroup>
 );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useMe } from '../../hooks/useMe';
+import IconRow from '../common/IconRow';
 import RowGroup from '../common/RowGroup';
 import SuccessView from '../common/SuccessView';
-import SettingsRow from './SettingsRow';
 
 /** The choices of a last chief administrator whose account deletion was refused. */
 const LastChiefAdminView = () => {
@@ -18,13 +18,13 @@ const LastChiefAdminView = () => {
       message={`${organisation.name} needs one, so your account has not been deleted. Choose what happens first.`}
     >
       <RowGroup>
-        <SettingsRow
+        <IconRow
           icon="people-outline"
           title="Appoint another"
           subtitle="Make someone chief administrator, then come back"
           onPress={() => navigation.popTo('Tabs', { screen: 'People' })}
         />
-        <SettingsRow
+        <IconRow
           icon="trash-outline"
           tone="danger"
           title="Delete organisation"

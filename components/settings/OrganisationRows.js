@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useMe } from '../../hooks/useMe';
 import { formatTemperature } from '../../utils/temperature';
+import IconRow from '../common/IconRow';
 import RowGroup from '../common/RowGroup';
 import SectionLabel from '../common/SectionLabel';
-import SettingsRow from './SettingsRow';
 
 const OrganisationRows = () => {
   const navigation = useNavigation();
@@ -16,7 +16,7 @@ const OrganisationRows = () => {
     <>
       <SectionLabel>{organisation.isPersonal ? 'Your log' : organisation.name}</SectionLabel>
       <RowGroup>
-        <SettingsRow
+        <IconRow
           icon="thermometer-outline"
           title="Fever threshold"
           subtitle={isChiefAdmin ? undefined : 'Set by your organisation'}
@@ -24,7 +24,7 @@ const OrganisationRows = () => {
           onPress={isChiefAdmin ? openOrganisationSettings : undefined}
         />
         {isChiefAdmin && (
-          <SettingsRow
+          <IconRow
             icon="business-outline"
             title={organisation.isPersonal ? 'Log settings' : 'Organisation settings'}
             subtitle="Name, threshold and timezone"
@@ -32,7 +32,7 @@ const OrganisationRows = () => {
           />
         )}
         {organisation.isPersonal && (
-          <SettingsRow
+          <IconRow
             icon="people-outline"
             title="People & groups"
             subtitle="Add family or colleagues"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import SettingsRow from '../settings/SettingsRow';
 import ActionDialog from './ActionDialog';
+import IconRow from './IconRow';
 
 /** A row that opens an ActionDialog with the props in `dialog`. */
 const ConfirmedActionRow = ({ isDestructive, dialog, onConfirm, ...rowProps }) => {
@@ -9,7 +9,7 @@ const ConfirmedActionRow = ({ isDestructive, dialog, onConfirm, ...rowProps }) =
 
   return (
     <>
-      <SettingsRow
+      <IconRow
         {...rowProps}
         tone={isDestructive ? 'danger' : undefined}
         hasChevron={false}

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../store/deviceSlice';
-import Banner from '../status/Banner';
+import Banner from './Banner';
 
 /** While offline, says that `activity` ("Inviting") needs a connection, before anything is typed. */
 const ConnectionNotice = ({ activity }) => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../utils/errorMessages';
-import ConfirmDialog from '../common/ConfirmDialog';
 import FormError from '../form/FormError';
+import ConfirmDialog from './ConfirmDialog';
 
 /** A confirmation that is busy until `onConfirm` settles, and stays open to show a rejection. */
 const ActionDialog = ({ onConfirm, onDismiss, ...dialogProps }) => {

@@ -1,5 +1,5 @@
 import Button from '../common/Button';
-import FormError from '../form/FormError';
+import FormError from './FormError';
 
 /** The submit button of a `useServerForm` form, under the error of its last submission. */
 const FormFooter = ({ form, ...buttonProps }) => (

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServerForm } from '../../hooks/useServerForm';
-import FormFooter from '../account/FormFooter';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import useSnackbar from '../common/useSnackbar';
-import DiscardGuard from '../form/DiscardGuard';
-import useDiscardGuard from '../form/useDiscardGuard';
+import DiscardGuard from './DiscardGuard';
+import FormFooter from './FormFooter';
+import useDiscardGuard from './useDiscardGuard';
 
 /**
  * A screen that saves a form, confirms with `successMessage` and goes back. `children` is called
  * with the form and a function that goes back without the discard question. The remaining props
  * are the options of `useServerForm`.
  */
-const SettingsForm = ({
+const FormScreen = ({
   title,
   submitLabel = 'Save',
   successMessage,
@@ -50,4 +50,4 @@ const SettingsForm = ({
   );
 };
 
-export default SettingsForm;
+export default FormScreen;

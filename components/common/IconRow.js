@@ -1,7 +1,7 @@
-import IconTile from '../common/IconTile';
-import ListRow from '../common/ListRow';
+import IconTile from './IconTile';
+import ListRow from './ListRow';
 
-const SettingsRow = ({ icon, tone, ...rowProps }) => (
+const IconRow = ({ icon, tone, ...rowProps }) => (
   <ListRow
     leading={<IconTile icon={icon} tone={tone} />}
     titleTone={tone === 'danger' ? tone : undefined}
@@ -10,4 +10,4 @@ const SettingsRow = ({ icon, tone, ...rowProps }) => (
   />
 );
 
-export default SettingsRow;
+export default IconRow;
