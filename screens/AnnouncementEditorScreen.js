@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -17,16 +15,16 @@ import useDiscardGuard from '../components/form/useDiscardGuard';
 import DeleteRecordButton from '../components/outbox/DeleteRecordButton';
 import { MAX_ANNOUNCEMENT_BODY_LENGTH, MAX_ANNOUNCEMENT_TITLE_LENGTH } from '../data/limits';
 import { useDeviceServices } from '../hooks/useDeviceServices';
+import { useServerForm } from '../hooks/useServerForm';
 import { publishAnnouncement, saveDraft } from '../store/outbox/announcementThunks';
 import { spacing } from '../theme/tokens';
 import { announcementSchema } from '../utils/announcements';
-import { setSubmitError } from '../utils/formErrors';
 
 const DRAFT_ERROR_MESSAGES = {
   network_error: 'Publishing needs a connection. You can save it as a draft now.',
 };
 
-const AnnouncementEditorScreen = ({ navigation, route }) => {
+const AnnouncementEditorScreen = ({ route }) => {
   const announcement = route.params?.announcement;
   const isPublished = announcement?.status === 'published';
   const dispatch = useDispatch();
@@ -34,42 +32,37 @@ const AnnouncementEditorScreen = ({ navigation, route }) => {
   const { showSnackbar } = useSnackbar();
   const { createId } = useDeviceServices();
   const [id] = useState(() => announcement?.id ?? createId());
-  const form = useForm({
-    resolver: zodResolver(announcementSchema),
+
+  const saveAnnouncement = async (createThunk, values, successMessage) => {
+    await dispatch(createThunk({ ...announcement, ...values, id }));
+    showSnackbar(successMessage);
+    guard.leaveScreen();
+  };
+
+  const form = useServerForm({
+    schema: announcementSchema,
     defaultValues: {
       title: announcement?.title ?? '',
       body: announcement?.body ?? '',
       pinned: announcement?.pinned ?? false,
     },
+    errorMessages: isPublished ? {} : DRAFT_ERROR_MESSAGES,
+    async onSubmit(values) {
+      if (!values.body) {
+        form.setError('body', { message: 'Write a message before publishing.' });
+        return;
+      }
+      await saveAnnouncement(
+        publishAnnouncement,
+        values,
+        isPublished ? 'Changes saved' : 'Published',
+      );
+    },
   });
-  const { control, formState } = form;
+  const { control } = form;
 
-  const closeEditor = () => {
-    guard.allowLeave();
-    if (navigation.isFocused()) navigation.goBack();
-  };
-
-  const submitValues = async (createThunk, values, successMessage) => {
-    try {
-      await dispatch(createThunk({ ...announcement, ...values, id }));
-      showSnackbar(successMessage);
-      closeEditor();
-    } catch (error) {
-      setSubmitError(form, error, isPublished ? {} : DRAFT_ERROR_MESSAGES);
-    }
-  };
-
-  const handleSaveDraft = form.handleSubmit((values) =>
-    submitValues(saveDraft, values, 'Draft saved'),
-  );
-
-  const handlePublish = form.handleSubmit(async (values) => {
-    if (!values.body) {
-      form.setError('body', { message: 'Write a message before publishing.' });
-      return;
-    }
-    await submitValues(publishAnnouncement, values, isPublished ? 'Changes saved' : 'Published');
-  });
+  const handleSaveDraft = () =>
+    form.submitWith((values) => saveAnnouncement(saveDraft, values, 'Draft saved'));
 
   const draftTitle = announcement ? 'Edit draft' : 'New announcement';
 
@@ -81,20 +74,20 @@ const AnnouncementEditorScreen = ({ navigation, route }) => {
       contentStyle={styles.content}
       footer={
         <>
-          <FormError message={formState.errors.root?.message} />
+          <FormError message={form.submitError} />
           <ButtonRow>
             {!isPublished && (
               <Button
                 label="Save as draft"
                 variant="tonal"
-                isDisabled={formState.isSubmitting}
+                isDisabled={form.isSubmitting}
                 onPress={handleSaveDraft}
               />
             )}
             <Button
               label={isPublished ? 'Save changes' : 'Publish'}
-              isBusy={formState.isSubmitting}
-              onPress={handlePublish}
+              isBusy={form.isSubmitting}
+              onPress={form.submit}
             />
           </ButtonRow>
         </>
@@ -129,10 +122,10 @@ const AnnouncementEditorScreen = ({ navigation, route }) => {
           label="Delete draft"
           recordName={`“${announcement.title}”`}
           deletedMessage="Draft deleted"
-          onDeleted={closeEditor}
+          onDeleted={guard.leaveScreen}
         />
       )}
-      <DiscardGuard guard={guard} isDirty={formState.isDirty} />
+      <DiscardGuard guard={guard} isDirty={form.isDirty} />
     </Screen>
   );
 };

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useServerForm } from '../../hooks/useServerForm';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
@@ -15,36 +13,33 @@ import useDiscardGuard from './useDiscardGuard';
  */
 const FormScreen = ({
   title,
+  leading,
+  contentStyle,
   submitLabel = 'Save',
   successMessage,
   onSubmit,
   children,
   ...formOptions
 }) => {
-  const navigation = useNavigation();
   const guard = useDiscardGuard();
   const { showSnackbar } = useSnackbar();
-
-  const leaveScreen = () => {
-    guard.allowLeave();
-    if (navigation.isFocused()) navigation.goBack();
-  };
 
   const form = useServerForm({
     ...formOptions,
     async onSubmit(values) {
       await onSubmit(values);
       showSnackbar(successMessage);
-      leaveScreen();
+      guard.leaveScreen();
     },
   });
 
   return (
     <Screen
-      header={<ScreenHeader title={title} />}
+      header={<ScreenHeader title={title} leading={leading} />}
+      contentStyle={contentStyle}
       footer={<FormFooter form={form} label={submitLabel} />}
     >
-      {children(form, leaveScreen)}
+      {children(form, guard.leaveScreen)}
       <DiscardGuard guard={guard} isDirty={form.isDirty} />
     </Screen>
   );
