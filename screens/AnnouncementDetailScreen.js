@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import AnnouncementAdminPanel from '../components/announcements/AnnouncementAdminPanel';
 import AnnouncementArticle from '../components/announcements/AnnouncementArticle';
 import EmptyState from '../components/common/EmptyState';
-import QueryContent from '../components/common/QueryContent';
+import QueryStatus from '../components/common/QueryStatus';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import { useAnnouncements } from '../hooks/useAnnouncements';
@@ -42,7 +42,7 @@ const AnnouncementDetailScreen = ({ navigation, route }) => {
         />
       );
     }
-    if (!announcement) return <QueryContent query={query} />;
+    if (!announcement) return <QueryStatus query={query} />;
     return (
       <>
         <AnnouncementArticle announcement={announcement} />

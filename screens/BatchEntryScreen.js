@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import BatchEntryHeader from '../components/batchEntry/BatchEntryHeader';
 import BatchEntrySession from '../components/batchEntry/BatchEntrySession';
-import QueryContent from '../components/common/QueryContent';
+import QueryStatus from '../components/common/QueryStatus';
 import Screen from '../components/common/Screen';
 import { useRefreshWhileVisible } from '../hooks/useRefreshWhileVisible';
 import { useRoster } from '../hooks/useRoster';
@@ -20,7 +20,7 @@ const BatchEntryScreen = ({ route }) => {
 
   return (
     <Screen header={<BatchEntryHeader />}>
-      <QueryContent query={query} />
+      <QueryStatus query={query} />
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import QueryContent from '../components/common/QueryContent';
+import QueryStatus from '../components/common/QueryStatus';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import FormScreen from '../components/form/FormScreen';
@@ -22,7 +22,7 @@ const PersonFormScreen = ({ route }) => {
   if (!person) {
     return (
       <Screen header={<ScreenHeader title={TITLE} />}>
-        <QueryContent query={query} />
+        <QueryStatus query={query} />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import Button from '../components/common/Button';
 import Logo from '../components/common/Logo';
-import QueryContent from '../components/common/QueryContent';
+import QueryStatus from '../components/common/QueryStatus';
 import Screen from '../components/common/Screen';
 import { useGetMeQuery } from '../store/endpoints/meApi';
 import { signOut } from '../store/session/sessionThunks';
@@ -17,7 +17,7 @@ const ProfileLoadingScreen = () => {
   return (
     <Screen contentStyle={styles.content}>
       <Logo />
-      <QueryContent query={query}>{null}</QueryContent>
+      <QueryStatus query={query} />
       {query.isError && (
         <Button label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
       )}

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import EmptyState from '../components/common/EmptyState';
-import QueryContent from '../components/common/QueryContent';
+import QueryStatus from '../components/common/QueryStatus';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import StaleDataBanner from '../components/common/StaleDataBanner';
@@ -43,7 +43,7 @@ const ReadingDetailScreen = ({ navigation, route }) => {
     reading && !reading.deleted && !isRejected ? getReadingRights(reading, viewer, nowMs) : null;
 
   const renderPlaceholder = () => {
-    if (!isAccessError(query.error)) return <QueryContent query={query} />;
+    if (!isAccessError(query.error)) return <QueryStatus query={query} />;
     return (
       <EmptyState
         {...MISSING_READING_STATES[query.error.code]}

@@ -17,7 +17,7 @@ export const formatLongDate = (date, today) =>
   parseDate(date).format(`dddd D MMMM${getYearFormat(date, today)}`);
 
 /** "12 Jan", with the year when it is not today's. */
-export const formatShortDate = (date, today) =>
+const formatShortDate = (date, today) =>
   parseDate(date).format(`D MMM${getYearFormat(date, today)}`);
 
 /** "Today", "Yesterday" or "Sunday 10 January" */

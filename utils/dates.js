@@ -30,7 +30,7 @@ export const listDates = (startDate, endDate) =>
   Array.from({ length: countDays(startDate, endDate) }, (_, index) => addDays(startDate, index));
 
 /** Returns 0 for Sunday to 6 for Saturday. */
-export const getWeekday = (date) => parseDate(date).day();
+const getWeekday = (date) => parseDate(date).day();
 
 export const coversDate = ({ startDate, endDate }, date) => startDate <= date && date <= endDate;
 

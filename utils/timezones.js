@@ -1,7 +1,7 @@
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
 /** "Buenos Aires" for America/Argentina/Buenos_Aires */
-export const getTimezoneLabel = (timezone) => timezone.split('/').at(-1).replaceAll('_', ' ');
+const getTimezoneLabel = (timezone) => timezone.split('/').at(-1).replaceAll('_', ' ');
 
 /**
  * Returns the IANA timezones as options, which a search finds by city, country or zone name.

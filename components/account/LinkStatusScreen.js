@@ -1,4 +1,4 @@
-import QueryContent from '../common/QueryContent';
+import QueryStatus from '../common/QueryStatus';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import SuccessView from '../common/SuccessView';
@@ -11,7 +11,7 @@ const LinkStatusScreen = ({ query, isExpired, title, message, children }) => (
         {children}
       </SuccessView>
     ) : (
-      <QueryContent query={query} />
+      <QueryStatus query={query} />
     )}
   </Screen>
 );

@@ -18,7 +18,6 @@ const ConfirmDialog = ({
   cancelLabel = 'Cancel',
   isDestructive,
   isBusy,
-  isConfirmDisabled,
   onConfirm,
   onDismiss,
   children,
@@ -51,7 +50,6 @@ const ConfirmDialog = ({
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
             isBusy={isBusy}
-            isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
         </ButtonRow>

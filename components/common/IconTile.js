@@ -4,14 +4,14 @@ import { radius } from '../../theme/tokens';
 import useAppTheme from '../../theme/useAppTheme';
 import Icon from './Icon';
 
-const IconTile = ({ icon, tone = 'primary', size = 40, iconSize = size / 2, style }) => {
+const IconTile = ({ icon, tone = 'primary', size = 40, style }) => {
   const { tones } = useAppTheme();
 
   return (
     <View
       style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].tint }, style]}
     >
-      <Icon name={icon} size={iconSize} tone={tone} />
+      <Icon name={icon} size={size / 2} tone={tone} />
     </View>
   );
 };

@@ -5,12 +5,12 @@ import AppText from './AppText';
 import BrandGradient from './BrandGradient';
 import Icon from './Icon';
 
-const Logo = ({ size = 48, hasName = true, style }) => (
-  <View style={[styles.logo, style]}>
+const Logo = ({ size = 48 }) => (
+  <View style={styles.logo}>
     <BrandGradient style={[styles.mark, { width: size, height: size, borderRadius: size * 0.28 }]}>
       <Icon name="thermometer" size={size * 0.6} tone="onHero" />
     </BrandGradient>
-    {hasName && <AppText variant="title">Thermoroll</AppText>}
+    <AppText variant="title">Thermoroll</AppText>
   </View>
 );
 

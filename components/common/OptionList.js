@@ -6,7 +6,7 @@ import EmptyState from './EmptyState';
 import OptionRow from './OptionRow';
 import SearchField from './SearchField';
 
-const OptionList = ({ options, role, selectedValues, onSelect, searchPlaceholder }) => {
+const OptionList = ({ options, role, selectedValue, onSelect, searchPlaceholder }) => {
   const { height: windowHeight } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
 
@@ -36,7 +36,7 @@ const OptionList = ({ options, role, selectedValues, onSelect, searchPlaceholder
           <OptionRow
             option={option}
             role={role}
-            isSelected={selectedValues.includes(option.value)}
+            isSelected={option.value === selectedValue}
             onPress={() => onSelect(option.value)}
           />
         )}

@@ -6,13 +6,8 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import ListRow from './ListRow';
 
-const INDICATOR_ICONS = {
-  radio: { selected: 'radio-button-on', unselected: 'radio-button-off' },
-  checkbox: { selected: 'checkbox', unselected: 'square-outline' },
-};
-
 const OptionRow = ({ option, role, isSelected, onPress }) => {
-  const indicatorIcon = INDICATOR_ICONS[role]?.[isSelected ? 'selected' : 'unselected'];
+  const indicatorIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
 
   return (
     <ListRow
@@ -22,7 +17,7 @@ const OptionRow = ({ option, role, isSelected, onPress }) => {
       subtitle={option.description}
       leading={option.icon && <IconTile icon={option.icon} />}
       trailing={
-        indicatorIcon && (
+        role === 'radio' && (
           <Icon name={indicatorIcon} size={24} tone={isSelected ? 'primary' : 'secondary'} />
         )
       }

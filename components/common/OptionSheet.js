@@ -1,8 +1,7 @@
 import BottomSheet from './BottomSheet';
-import Button from './Button';
 import OptionList from './OptionList';
 
-/** A single choice, a multiple choice (`isMultiple`), or a menu of actions when `value` is absent. */
+/** A single choice, or a menu of actions when `value` is absent. */
 const OptionSheet = ({
   isVisible,
   title,
@@ -10,35 +9,19 @@ const OptionSheet = ({
   value,
   onChange,
   onDismiss,
-  isMultiple,
   searchPlaceholder,
 }) => {
-  const selectedValues = isMultiple ? (value ?? []) : [value];
-  const singleChoiceRole = value === undefined ? 'button' : 'radio';
-
   const handleSelect = (optionValue) => {
-    if (!isMultiple) {
-      onChange(optionValue);
-      onDismiss();
-    } else if (selectedValues.includes(optionValue)) {
-      onChange(selectedValues.filter((selectedValue) => selectedValue !== optionValue));
-    } else {
-      onChange([...selectedValues, optionValue]);
-    }
+    onChange(optionValue);
+    onDismiss();
   };
 
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={title}
-      onDismiss={onDismiss}
-      isScrollable={false}
-      footer={isMultiple && <Button label="Done" onPress={onDismiss} />}
-    >
+    <BottomSheet isVisible={isVisible} title={title} onDismiss={onDismiss} isScrollable={false}>
       <OptionList
         options={options}
-        role={isMultiple ? 'checkbox' : singleChoiceRole}
-        selectedValues={selectedValues}
+        role={value === undefined ? 'button' : 'radio'}
+        selectedValue={value}
         onSelect={handleSelect}
         searchPlaceholder={searchPlaceholder}
       />

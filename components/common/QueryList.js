@@ -36,7 +36,6 @@ const QueryList = ({
   empty,
   onRefresh,
   staleMessage,
-  isFramed = true,
   hasFloatingButton,
   ...listProps
 }) => {
@@ -54,10 +53,8 @@ const QueryList = ({
   const hasContent = !isEmpty || !(isLoading || isFailed);
 
   const renderEntry = useCallback(
-    ({ item: entry }) => (
-      <QueryListEntry entry={entry} renderItem={renderItem} isFramed={isFramed} />
-    ),
-    [renderItem, isFramed],
+    ({ item: entry }) => <QueryListEntry entry={entry} renderItem={renderItem} />,
+    [renderItem],
   );
 
   const renderPlaceholder = () => {

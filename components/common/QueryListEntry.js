@@ -5,7 +5,7 @@ import RowFrame from './RowFrame';
 import SectionLabel from './SectionLabel';
 
 /** Renders one entry produced by `flattenSections`, or the blank entry of an empty list. */
-const QueryListEntry = ({ entry, renderItem, isFramed }) => {
+const QueryListEntry = ({ entry, renderItem }) => {
   const { type, section, item, isFirst, isLast } = entry;
 
   if (type === 'blank') return null;
@@ -22,19 +22,16 @@ const QueryListEntry = ({ entry, renderItem, isFramed }) => {
     );
   }
 
-  return isFramed ? (
+  return (
     <RowFrame isFirst={isFirst} isLast={isLast}>
       {renderItem({ item })}
     </RowFrame>
-  ) : (
-    <View style={!isLast && styles.unframedItem}>{renderItem({ item })}</View>
   );
 };
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   laterHeader: { paddingTop: spacing.md },
-  unframedItem: { paddingBottom: spacing.sm },
 });
 
 export default QueryListEntry;

@@ -5,11 +5,11 @@ import AppText from '../common/AppText';
 import SegmentedControl from '../common/SegmentedControl';
 import FieldMessage from './FieldMessage';
 
-const SegmentedField = ({ control, name, label, options, hint, style }) => {
+const SegmentedField = ({ control, name, label, options, hint }) => {
   const { field, fieldState } = useController({ control, name });
 
   return (
-    <View style={style}>
+    <View>
       <AppText aria-hidden variant="label" tone="secondary" style={styles.label}>
         {label}
       </AppText>

@@ -10,18 +10,13 @@ const SelectField = ({
   label,
   options,
   placeholder = 'Choose',
-  isMultiple,
   searchPlaceholder,
   ...fieldProps
 }) => {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
-  const selectedValues = isMultiple ? (field.value ?? []) : [field.value];
-  const text = options
-    .filter((option) => selectedValues.includes(option.value))
-    .map((option) => option.label)
-    .join(', ');
+  const text = options.find((option) => option.value === field.value)?.label;
 
   const handleDismiss = () => {
     setIsOpen(false);
@@ -45,7 +40,6 @@ const SelectField = ({
         title={label}
         options={options}
         value={field.value ?? null}
-        isMultiple={isMultiple}
         searchPlaceholder={searchPlaceholder}
         onChange={field.onChange}
         onDismiss={handleDismiss}

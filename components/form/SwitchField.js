@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';
 
-const SwitchField = ({ control, name, label, description, style, ...rowProps }) => {
+const SwitchField = ({ control, name, label, description, ...rowProps }) => {
   const { field } = useController({ control, name });
 
   return (
-    <RowGroup style={style}>
+    <RowGroup>
       <SwitchRow
         {...rowProps}
         title={label}

@@ -6,12 +6,13 @@ import AppText from '../common/AppText';
 import getPercentage from './getPercentage';
 import getProgressProps from './getProgressProps';
 
+const SIZE = 84;
 const STROKE_WIDTH = 9;
 
-const ProgressRing = ({ value, total, size = 84, label }) => {
+const ProgressRing = ({ value, total, label }) => {
   const { colors } = useAppTheme();
   const percentage = getPercentage(value, total);
-  const center = size / 2;
+  const center = SIZE / 2;
   const ringRadius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * ringRadius;
   const circleProps = {
@@ -25,12 +26,9 @@ const ProgressRing = ({ value, total, size = 84, label }) => {
   const displayedPercentage = value < total ? Math.min(99, Math.round(percentage)) : percentage;
 
   return (
-    <View
-      {...getProgressProps({ label, value, total })}
-      style={[styles.ring, { width: size, height: size }]}
-    >
+    <View {...getProgressProps({ label, value, total })} style={styles.ring}>
       <View style={styles.arc}>
-        <Svg width={size} height={size}>
+        <Svg width={SIZE} height={SIZE}>
           <Circle {...circleProps} stroke={colors.heroTrack} />
           {percentage > 0 && (
             <Circle
@@ -50,7 +48,7 @@ const ProgressRing = ({ value, total, size = 84, label }) => {
 };
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });
 
