@@ -19,9 +19,9 @@ const createClass = (server, { group, people, ...scenario } = {}) =>
     ...scenario,
   });
 
-const getFillInButtons = (page) => page.getByRole('button', { name: /^Fill in for / });
+const getProxyEntryButtons = (page) => page.getByRole('button', { name: /^Fill in for / });
 
-const fillIn = async (page, name, digits) => {
+const recordProxyReading = async (page, name, digits) => {
   await getButton(page, `Fill in for ${name}`).click();
   const tapKeys = await createKeyTapper(page);
   await tapKeys(digits);
@@ -36,11 +36,11 @@ test('lists the two unmeasured people of three, and one after a proxy reading', 
   const page = await openApp(people.admin);
 
   await getTab(page, 'Not measured: 2').click();
-  await expect(getFillInButtons(page)).toHaveCount(2);
+  await expect(getProxyEntryButtons(page)).toHaveCount(2);
 
-  await fillIn(page, 'Ben Carter', '365');
+  await recordProxyReading(page, 'Ben Carter', '365');
   await expect(getTab(page, 'Not measured: 1')).toBeVisible();
-  await expect(getFillInButtons(page)).toHaveCount(1);
+  await expect(getProxyEntryButtons(page)).toHaveCount(1);
 
   const memberPage = await openApp(people.ben);
   await memberPage.getByRole('tab', { name: 'History' }).click();
@@ -55,7 +55,7 @@ test('lists the fevers after the last unmeasured person is filled in', async ({
     readings: [{ person: 'mei', valueC: 38 }, { person: 'amara' }],
   });
   const page = await openApp(people.admin);
-  await fillIn(page, 'Ben Carter', '365');
+  await recordProxyReading(page, 'Ben Carter', '365');
 
   await getButton(page, 'See who has a fever').click();
 
@@ -143,7 +143,7 @@ test('marks the roster as out of date when the server stops answering', async ({
   await page.clock.fastForward(30_000);
 
   await expect(page.getByText('Thermoroll can’t be reached')).toBeVisible();
-  await expect(getFillInButtons(page)).toHaveCount(2);
+  await expect(getProxyEntryButtons(page)).toHaveCount(2);
 });
 
 test('ends an absence offline and sends it after reconnecting', async ({ server, openApp }) => {
@@ -176,7 +176,7 @@ test('switches groups, and finds a namesake by reference number', async ({ serve
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill('522');
 
-  await expect(getFillInButtons(page)).toHaveCount(1);
+  await expect(getProxyEntryButtons(page)).toHaveCount(1);
   await expect(getButton(page, 'Fill in for Jia Wang (No. 00522)')).toBeVisible();
 });
 
@@ -204,7 +204,7 @@ test('mounts only the visible rows of 500, and keeps the scroll position on a po
   await page.mouse.wheel(0, 3000);
   const row = getButton(page, 'Fill in for Pupil 043');
   await expect(row).toBeInViewport();
-  expect(await getFillInButtons(page).count()).toBeLessThan(40);
+  expect(await getProxyEntryButtons(page).count()).toBeLessThan(40);
 
   const absence = { startDate: '2026-03-10', endDate: '2026-03-10', reason: 'sick' };
   await server.as(people.admin).put(`/people/${people.pupil499.id}/absence`, absence);

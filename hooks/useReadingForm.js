@@ -49,7 +49,7 @@ export const useReadingForm = ({ subject, editedReading, onSaved }) => {
     [updateInput],
   );
 
-  const save = async () => {
+  const saveValues = async () => {
     if (isSavingRef.current) return;
     if (classification === 'incomplete' || classification === 'outOfRange') {
       haptics.playWarning();
@@ -91,6 +91,6 @@ export const useReadingForm = ({ subject, editedReading, onSaved }) => {
     pressKey,
     stepValue: (tenthCount) => updateInput((input) => stepInput(input, tenthCount)),
     updateValues: (changes) => setValues((current) => ({ ...current, ...changes })),
-    save,
+    saveValues,
   };
 };

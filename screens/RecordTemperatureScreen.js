@@ -61,7 +61,7 @@ const RecordTemperatureScreen = ({ navigation, route }) => {
         </>
       }
       onKeyPress={form.pressKey}
-      actions={<Button label="Save" isSmall={isShortWindow} onPress={form.save} />}
+      actions={<Button label="Save" isSmall={isShortWindow} onPress={form.saveValues} />}
     >
       <TemperatureDisplay
         input={values.input}

@@ -48,7 +48,7 @@ export const startTestPhone = async (server, person) => {
   let store;
   let stopProcess;
 
-  const launch = async () => {
+  const launchApp = async () => {
     const { processServices, killProcess } = createProcessServices(services);
     const createdStore = createStore(processServices);
     store = createdStore.store;
@@ -68,7 +68,7 @@ export const startTestPhone = async (server, person) => {
     );
   };
 
-  await launch();
+  await launchApp();
   await signInAs(person);
 
   return {
@@ -80,7 +80,7 @@ export const startTestPhone = async (server, person) => {
     stop: () => stopProcess(),
     restart: () => {
       stopProcess();
-      return launch();
+      return launchApp();
     },
     /** Routes the next request through `handleRequest(config, sendHttpRequest)`. */
     interceptNextRequest: (handleRequest) =>

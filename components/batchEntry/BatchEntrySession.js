@@ -7,7 +7,7 @@ import { getPerson, hasDraftContent, listWrites } from '../../utils/batchEntry/b
 import { describeProgress } from '../../utils/batchEntry/batchEntryText';
 import { isAwaitingReading } from '../../utils/roster';
 import ConfirmDialog from '../common/ConfirmDialog';
-import useAnnouncement from '../common/useAnnouncement';
+import useScreenReaderMessage from '../common/useScreenReaderMessage';
 import DiscardGuard from '../form/DiscardGuard';
 import BatchEntrySummary from './BatchEntrySummary';
 import NameGrid from './NameGrid';
@@ -25,7 +25,7 @@ const BatchEntrySession = ({ roster }) => {
   const { view, mode, personId } = state;
   const backAction = getBackAction(state);
   const hasFailedWrites = listWrites(state, 'failed').length > 0;
-  useAnnouncement(view !== 'summary' && describeProgress(state));
+  useScreenReaderMessage(view !== 'summary' && describeProgress(state));
 
   const leavePerson = (type, payload) => {
     if (hasDraftContent(state)) setBlockedAction({ type, payload });

@@ -8,7 +8,7 @@ import ButtonRow from './ButtonRow';
 import FormScrollView from './FormScrollView';
 import ModalLayer from './ModalLayer';
 import TextSlot from './TextSlot';
-import useAnnouncement from './useAnnouncement';
+import useScreenReaderMessage from './useScreenReaderMessage';
 
 const ConfirmDialog = ({
   isVisible,
@@ -23,7 +23,7 @@ const ConfirmDialog = ({
   children,
 }) => {
   const { colors } = useAppTheme();
-  useAnnouncement(isVisible && title);
+  useScreenReaderMessage(isVisible && title);
 
   const handleDismiss = () => {
     if (!isBusy) onDismiss();

@@ -1,5 +1,5 @@
 import EmptyState from './EmptyState';
-import useAnnouncement from './useAnnouncement';
+import useScreenReaderMessage from './useScreenReaderMessage';
 
 const OFFLINE = {
   icon: 'cloud-offline-outline',
@@ -30,7 +30,7 @@ const CONTENT_BY_CODE = {
 
 const QueryError = ({ query, isCompact }) => {
   const content = CONTENT_BY_CODE[query.error.code] ?? UNEXPECTED;
-  useAnnouncement(content.title);
+  useScreenReaderMessage(content.title);
 
   return (
     <EmptyState

@@ -4,10 +4,10 @@ import { spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import IconDisc from './IconDisc';
 import TextSlot from './TextSlot';
-import useAnnouncement from './useAnnouncement';
+import useScreenReaderMessage from './useScreenReaderMessage';
 
 const SuccessView = ({ icon = 'checkmark', tone = 'success', title, message, children }) => {
-  useAnnouncement(title);
+  useScreenReaderMessage(title);
 
   return (
     <View style={styles.container}>

@@ -4,7 +4,7 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme/tokens';
 import { getRangeMessage, isInputComplete, parseInput } from '../../utils/temperatureInput';
 import AppText from '../common/AppText';
-import useAnnouncement from '../common/useAnnouncement';
+import useScreenReaderMessage from '../common/useScreenReaderMessage';
 import Banner from '../status/Banner';
 import Pill from '../status/Pill';
 import TemperatureScale from './TemperatureScale';
@@ -20,7 +20,7 @@ const TemperatureFeedback = ({ input, classification, feverThresholdC, error }) 
   const isShortWindow = useIsShortWindow();
   const pill = PILLS[classification];
   const message = error ?? (classification === 'outOfRange' ? getRangeMessage(input) : null);
-  useAnnouncement(pill && isInputComplete(input) && `${input} degrees. ${pill.label}`);
+  useScreenReaderMessage(pill && isInputComplete(input) && `${input} degrees. ${pill.label}`);
 
   return (
     <View style={[styles.feedback, !isShortWindow && styles.regularFeedback]}>

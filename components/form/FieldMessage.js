@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import useAnnouncement from '../common/useAnnouncement';
+import useScreenReaderMessage from '../common/useScreenReaderMessage';
 
 /** The line under a field: its error, else its hint, and an optional counter. */
 const FieldMessage = ({ error, hint, counter }) => {
-  useAnnouncement(error);
+  useScreenReaderMessage(error);
   if (!error && !hint && !counter) return null;
 
   return (

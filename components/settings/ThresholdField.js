@@ -8,12 +8,12 @@ import { formatTemperature } from '../../utils/temperature';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
-import useAnnouncement from '../common/useAnnouncement';
+import useScreenReaderMessage from '../common/useScreenReaderMessage';
 
 const ThresholdField = ({ control, name }) => {
   const { field, fieldState } = useController({ control, name });
   const text = formatTemperature(field.value);
-  useAnnouncement(fieldState.isDirty && text);
+  useScreenReaderMessage(fieldState.isDirty && text);
 
   return (
     <Card>

@@ -5,8 +5,8 @@ import useAppTheme from '../../theme/useAppTheme';
 import Icon from '../common/Icon';
 import InlineAction from '../common/InlineAction';
 import TextSlot from '../common/TextSlot';
-import useAnnouncement from '../common/useAnnouncement';
 import useIsTextEnlarged from '../common/useIsTextEnlarged';
+import useScreenReaderMessage from '../common/useScreenReaderMessage';
 
 const DEFAULT_ICONS = {
   info: 'information-circle',
@@ -28,7 +28,7 @@ const Banner = ({
   const { tones } = useAppTheme();
   const isTextEnlarged = useIsTextEnlarged();
   const { text, tint } = tones[tone === 'info' ? 'primary' : tone];
-  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
+  useScreenReaderMessage(isAnnounced && [title, message].filter(Boolean).join('. '));
 
   return (
     <View

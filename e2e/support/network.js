@@ -7,10 +7,10 @@ const interceptRequests = async (page, endpoint, handleRoute) => {
   const [method, pathPattern] = endpoint.split(' ');
   const pathExpression = new RegExp(`^${pathPattern.replaceAll('*', '[^/]+')}$`);
   const matchUrl = (url) => pathExpression.test(url.pathname);
-  const handler = (route) =>
+  const handleMatchingMethod = (route) =>
     route.request().method() === method ? handleRoute(route) : route.fallback();
-  await page.route(matchUrl, handler);
-  return () => page.unroute(matchUrl, handler);
+  await page.route(matchUrl, handleMatchingMethod);
+  return () => page.unroute(matchUrl, handleMatchingMethod);
 };
 
 /** Answers `endpoint` with an API error until the returned function is called. */

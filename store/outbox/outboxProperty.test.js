@@ -43,7 +43,7 @@ const stepArbitrary = record({
 const getValuesById = (readings) =>
   Object.fromEntries(readings.map(({ id, valueC }) => [id, valueC]));
 
-const sendEverything = async (phone) => {
+const drainOutbox = async (phone) => {
   await phone.device.setOnline(true);
   while (phone.select(selectUnsentEntries).some(({ status }) => status === 'pending')) {
     await phone.dispatch(syncOutbox());
@@ -58,7 +58,7 @@ test('the server ends with exactly what the user last saved', () =>
       const savedReadings = [];
       try {
         for (const step of steps) await STEPS[step.name]({ phone, savedReadings, ...step });
-        await sendEverything(phone);
+        await drainOutbox(phone);
 
         const { items } = await server.as(people.mei).get('/readings');
         expect(getValuesById(items)).toEqual(getValuesById(savedReadings));

@@ -28,7 +28,7 @@ const createReading = (valueC) =>
 const editReading = (editedReading, valueC) =>
   phone.dispatch(saveReading({ values: { valueC }, editedReading }));
 
-const reconnect = async () => {
+const restoreConnection = async () => {
   await phone.device.setOnline(true);
   await phone.dispatch(syncOutbox());
 };
@@ -66,7 +66,7 @@ describe('sending', () => {
       return sendHttpRequest(config);
     });
 
-    await reconnect();
+    await restoreConnection();
     await phone.dispatch(syncOutbox());
 
     expect(await listStoredValues()).toEqual([38.1]);
@@ -76,7 +76,7 @@ describe('sending', () => {
     await phone.device.setOnline(false);
     await phone.dispatch(deleteReading(await editReading(await createReading(36.5), 36.9)));
 
-    await reconnect();
+    await restoreConnection();
 
     expect(await listStoredValues()).toEqual([]);
     expect(phone.select(selectUnsentEntries)).toEqual([]);
@@ -87,7 +87,7 @@ describe('sending', () => {
     await createReading(36.5);
 
     await server.setClock('2026-03-11T07:00:00Z');
-    await reconnect();
+    await restoreConnection();
 
     expect(await listStoredReadings()).toMatchObject([{ localDate: '2026-03-10' }]);
   });
@@ -142,7 +142,7 @@ describe('sending', () => {
     await otherPhone.dispatch(syncOutbox());
     otherPhone.stop();
 
-    await reconnect();
+    await restoreConnection();
 
     expect((await server.as(people.mei).get('/itineraries')).items).toMatchObject([
       { place: 'Later' },
@@ -155,7 +155,7 @@ describe('after a sign-out with an unsent reading', () => {
     await phone.device.setOnline(false);
     await createReading(36.5);
     await phone.dispatch(signOut());
-    await reconnect();
+    await restoreConnection();
   });
 
   test('the next person neither sees nor sends it', async () => {
