@@ -1,15 +1,14 @@
 import { getOpenedUrls, setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getTab } from './support/locators';
 
-const openAnnouncements = (page) => page.getByRole('tab', { name: /^Announcements/ }).click();
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const openAnnouncements = (page) => getTab(page, /^Announcements/).click();
 
 const writeAnnouncement = async (page, title) => {
   await openAnnouncements(page);
-  await clickButton(page, 'New announcement');
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('textbox', { name: 'Message' }).fill('Bring your consent form.');
+  await getButton(page, 'New announcement').click();
+  await getField(page, 'Title').fill(title);
+  await getField(page, 'Message').fill('Bring your consent form.');
 };
 
 const listAnnouncements = async (server, person, status) =>
@@ -23,8 +22,8 @@ test('acceptance 10: a pinned announcement is first and unread, then read', asyn
   const chiefPage = await openApp(people.chief);
   await writeAnnouncement(chiefPage, 'Flu vaccinations');
   await chiefPage.getByRole('switch', { name: 'Pin to the top' }).click();
-  await clickButton(chiefPage, 'Publish');
-  await expect(chiefPage.getByRole('button', { name: /^Flu vaccinations/ })).toBeVisible();
+  await getButton(chiefPage, 'Publish').click();
+  await expect(getButton(chiefPage, /^Flu vaccinations/)).toBeVisible();
   await server.as(people.chief).post('/announcements', {
     id: crypto.randomUUID(),
     title: 'A newer notice',
@@ -34,14 +33,14 @@ test('acceptance 10: a pinned announcement is first and unread, then read', asyn
   });
 
   const page = await openApp(people.mei);
-  await page.getByRole('tab', { name: 'Announcements, 2 unread' }).click();
-  const firstRow = page.getByRole('button', { name: /Today/ }).first();
+  await getTab(page, 'Announcements, 2 unread').click();
+  const firstRow = getButton(page, /Today/).first();
   await expect(firstRow).toHaveAccessibleName('Flu vaccinations, Pinned · Today, unread');
   await firstRow.click();
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   await expect(firstRow).toHaveAccessibleName('Flu vaccinations, Pinned · Today');
-  await expect(page.getByRole('tab', { name: 'Announcements, 1 unread' })).toBeVisible();
+  await expect(getTab(page, 'Announcements, 1 unread')).toBeVisible();
 });
 
 test('an announcement opened offline counts as read after reconnecting', async ({
@@ -53,17 +52,17 @@ test('an announcement opened offline counts as read after reconnecting', async (
     announcements: [{ title: 'Sports day' }],
   });
   const page = await openApp(people.mei);
-  await page.getByRole('tab', { name: 'Announcements, 1 unread' }).click();
+  await getTab(page, 'Announcements, 1 unread').click();
   await setOnline(page, false);
-  await page.getByRole('button', { name: /^Sports day/ }).click();
-  await expect(page.getByRole('heading', { name: 'Sports day' })).toBeVisible();
+  await getButton(page, /^Sports day/).click();
+  await expect(getHeading(page, 'Sports day')).toBeVisible();
 
   await setOnline(page, true);
 
   await expect.poll(() => listAnnouncements(server, people.mei)).toMatchObject([{ isRead: true }]);
   const chiefPage = await openApp(people.chief);
   await openAnnouncements(chiefPage);
-  await chiefPage.getByRole('button', { name: /^Sports day/ }).click();
+  await getButton(chiefPage, /^Sports day/).click();
   await expect(chiefPage.getByText('Read by 1 of 2 people')).toBeVisible();
 });
 
@@ -75,7 +74,7 @@ test('only web addresses in an announcement are links', async ({ server, openApp
     ],
   });
   const page = await openApp(people.mei);
-  await page.getByRole('button', { name: /^Forms/ }).click();
+  await getButton(page, /^Forms/).click();
 
   await page.getByRole('link').click();
 
@@ -87,8 +86,8 @@ test('a draft saved offline syncs once', async ({ server, openApp }) => {
   const page = await openApp(people.chief);
   await writeAnnouncement(page, 'Term dates');
   await setOnline(page, false);
-  await clickButton(page, 'Save as draft');
-  const draftRow = page.getByRole('button', { name: /^Term dates/ });
+  await getButton(page, 'Save as draft').click();
+  const draftRow = getButton(page, /^Term dates/);
   await expect(draftRow).toContainText('Pending sync');
 
   await setOnline(page, true);
@@ -105,24 +104,22 @@ test('publishing offline asks for a connection and keeps the text', async ({ ser
   await writeAnnouncement(page, 'Term dates');
   await setOnline(page, false);
 
-  await clickButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
 
   await expect(page.getByText('Publishing needs a connection')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Term dates');
+  await expect(getField(page, 'Title')).toHaveValue('Term dates');
 });
 
 test('a published draft leaves the drafts', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation({});
   const page = await openApp(people.chief);
   await writeAnnouncement(page, 'Term dates');
-  await clickButton(page, 'Save as draft');
-  await page.getByRole('button', { name: /^Term dates/ }).click();
+  await getButton(page, 'Save as draft').click();
+  await getButton(page, /^Term dates/).click();
 
-  await clickButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
 
-  await expect(page.getByRole('button', { name: /^Term dates/ })).toHaveAccessibleName(
-    'Term dates, Today',
-  );
+  await expect(getButton(page, /^Term dates/)).toHaveAccessibleName('Term dates, Today');
   expect(await listAnnouncements(server, people.chief, 'draft')).toEqual([]);
 });
 
@@ -135,12 +132,12 @@ test('a chief administrator unpins and then deletes an announcement', async ({
   });
   const page = await openApp(people.chief);
   await openAnnouncements(page);
-  await page.getByRole('button', { name: /^Old/ }).click();
+  await getButton(page, /^Old/).click();
 
-  await clickButton(page, 'Unpin');
-  await expect(page.getByRole('button', { name: 'Pin to the top' })).toBeVisible();
-  await clickButton(page, 'Delete announcement');
-  await clickButton(page, 'Delete');
+  await getButton(page, 'Unpin').click();
+  await expect(getButton(page, 'Pin to the top')).toBeVisible();
+  await getButton(page, 'Delete announcement').click();
+  await getButton(page, 'Delete').click();
 
-  await expect(page.getByRole('heading', { name: 'No announcements yet' })).toBeVisible();
+  await expect(getHeading(page, 'No announcements yet')).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { pickDateTime, setOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading, getTab } from './support/locators';
 
-const openItineraries = (page) => page.getByRole('tab', { name: 'Itineraries' }).click();
+const openItineraries = (page) => getTab(page, 'Itineraries').click();
 
 const chooseDate = async (page, label, date) => {
   await page.getByRole('button', { name: label }).click();
@@ -10,13 +11,13 @@ const chooseDate = async (page, label, date) => {
 
 const fillItinerary = async (page, { startDate, endDate }) => {
   await openItineraries(page);
-  await page.getByRole('button', { name: 'Add itinerary' }).click();
-  await page.getByRole('textbox', { name: 'Place' }).fill('Leeds');
+  await getButton(page, 'Add itinerary').click();
+  await getField(page, 'Place').fill('Leeds');
   await chooseDate(page, 'Start date', startDate);
   await chooseDate(page, 'End date', endDate);
 };
 
-const clickSave = (page) => page.getByRole('button', { name: 'Save' }).click();
+const clickSave = (page) => getButton(page, 'Save').click();
 
 const listItineraries = async (server, person) =>
   (await server.as(person).get('/itineraries')).items;
@@ -41,7 +42,7 @@ test('an itinerary saved offline survives a restart and syncs once', async ({
   await fillItinerary(page, { startDate: '2026-03-14', endDate: '2026-03-15' });
   await setOnline(page, false);
   await clickSave(page);
-  const row = page.getByRole('button', { name: /^Leeds/ });
+  const row = getButton(page, /^Leeds/);
   await expect(row).toContainText('Pending sync');
   await page.reload();
   await openItineraries(page);
@@ -62,7 +63,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
 
     await clickSave(page);
 
-    await expect(page.getByRole('button', { name: /^Leeds/ })).toContainText('14–15 Mar');
+    await expect(getButton(page, /^Leeds/)).toContainText('14–15 Mar');
     await expect.poll(() => listItineraries(server, people.mei)).toMatchObject([dates]);
   });
 }
@@ -74,12 +75,12 @@ test('deleting an itinerary asks for confirmation by name', async ({ server, ope
   });
   const page = await openApp(people.mei);
   await openItineraries(page);
-  await page.getByRole('button', { name: /^Lisbon/ }).click();
-  await page.getByRole('button', { name: 'Delete itinerary' }).click();
+  await getButton(page, /^Lisbon/).click();
+  await getButton(page, 'Delete itinerary').click();
 
   const dialog = page.getByRole('alertdialog').filter({ hasText: 'Delete “Lisbon”?' });
-  await dialog.getByRole('button', { name: 'Delete' }).click();
+  await getButton(dialog, 'Delete').click();
 
-  await expect(page.getByRole('heading', { name: 'No itineraries yet' })).toBeVisible();
+  await expect(getHeading(page, 'No itineraries yet')).toBeVisible();
   await expect.poll(() => listItineraries(server, people.mei)).toEqual([]);
 });

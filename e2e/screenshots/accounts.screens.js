@@ -12,12 +12,10 @@ import {
 import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { openLink } from '../support/device';
 import { test } from '../support/fixtures';
-import { getButton, getHeading, getSkeleton } from '../support/locators';
+import { getButton, getHeading, getRow, getSkeleton } from '../support/locators';
 import { delayRequests, failRequests } from '../support/network';
 
 const getText = (page, text) => page.getByText(text).last();
-
-const openRow = (page, name) => page.getByRole('button', { name }).click();
 
 test('login and registration', async ({ openApp }) => {
   const page = await openApp();
@@ -78,12 +76,12 @@ test('settings', async ({ server, openApp }) => {
     ['About and privacy', 'about'],
     ['Delete my account', 'delete'],
   ]) {
-    await openRow(page, title);
+    await getRow(page, title).click();
     await captureWhenVisible(getHeading(page, title), `account-${name}`);
     await getButton(page, 'Back').click();
   }
 
-  await openRow(page, 'Sign out');
+  await getRow(page, 'Sign out').click();
   await captureWhenVisible(page.getByRole('alertdialog'), 'account-sign-out');
 });
 
@@ -93,16 +91,16 @@ test('organisation settings', async ({ server, openApp }) => {
   await openSettings(page, 'Organisation settings');
   await captureWhenVisible(getText(page, 'counts as a fever'), 'account-organisation');
 
-  await openRow(page, 'Timezone');
+  await getRow(page, 'Timezone').click();
   await captureWhenVisible(getText(page, 'Abidjan'), 'account-timezones');
   await page.getByRole('radio', { name: 'London' }).click();
   await getButton(page, 'Back').click();
 
-  await openRow(page, 'Delete my account');
+  await getRow(page, 'Delete my account').click();
   await submitForm(page, { Password: people.chief.password }, 'Delete account for good');
   await captureWhenVisible(getText(page, 'last chief administrator'), 'account-last-chief');
 
-  await openRow(page, 'Delete organisation');
+  await getRow(page, 'Delete organisation').click();
   await captureWhenVisible(getText(page, 'To confirm'), 'account-delete-organisation');
 });
 

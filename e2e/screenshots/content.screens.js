@@ -2,6 +2,7 @@ import { signIn } from '../support/accounts';
 import { captureWhenVisible } from '../support/captureScreen';
 import { pickDateTime, setOnline } from '../support/device';
 import { test } from '../support/fixtures';
+import { getButton, getRow } from '../support/locators';
 import { delayRequests, failRequests } from '../support/network';
 
 const SCENARIO = {
@@ -37,26 +38,24 @@ const SCENARIO = {
   ],
 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('announcements and itineraries of a member', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation(SCENARIO);
   const page = await openApp(people.mei);
   await openTab(page, 'Announcements');
-  await captureWhenVisible(getButton(page, 'Flu vaccinations'), 'announcements');
-  await getButton(page, 'Flu vaccinations').click();
+  await captureWhenVisible(getRow(page, 'Flu vaccinations'), 'announcements');
+  await getRow(page, 'Flu vaccinations').click();
   await captureWhenVisible(page.getByRole('link'), 'announcement-detail');
   await getButton(page, 'Back').click();
 
   await openTab(page, 'Itineraries');
-  await captureWhenVisible(getButton(page, 'Edinburgh'), 'itineraries');
-  await getButton(page, 'Edinburgh').click();
-  await getButton(page, 'End date').click();
+  await captureWhenVisible(getRow(page, 'Edinburgh'), 'itineraries');
+  await getRow(page, 'Edinburgh').click();
+  await getRow(page, 'End date').click();
   await pickDateTime(page, '2026-03-20');
   await captureWhenVisible(page.getByText('can’t be before'), 'itinerary-form-error');
-  await getButton(page, 'End date').click();
+  await getRow(page, 'End date').click();
   await pickDateTime(page, '2026-03-30');
   await setOnline(page, false);
   await getButton(page, 'Save').click();
@@ -67,11 +66,11 @@ test('announcements of a chief administrator', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation(SCENARIO);
   const page = await openApp(people.chief);
   await openTab(page, 'Announcements');
-  await captureWhenVisible(getButton(page, 'Summer term dates'), 'announcements-chief');
-  await getButton(page, 'Flu vaccinations').click();
+  await captureWhenVisible(getRow(page, 'Summer term dates'), 'announcements-chief');
+  await getRow(page, 'Flu vaccinations').click();
   await captureWhenVisible(page.getByText('Read by'), 'announcement-detail-chief');
   await getButton(page, 'Back').click();
-  await getButton(page, 'Summer term dates').click();
+  await getRow(page, 'Summer term dates').click();
   await setOnline(page, false);
   await getButton(page, 'Publish').click();
   await captureWhenVisible(page.getByText('needs a connection'), 'announcement-editor-offline');
