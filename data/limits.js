@@ -9,6 +9,7 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_GROUP_NAME_LENGTH = 40;
+export const MAX_GROUP_ADMIN_COUNT = 100;
 export const MAX_REFERENCE_NUMBER_LENGTH = 40;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_PLACE_LENGTH = 100;

@@ -25,6 +25,7 @@ test.each([
   ['MIN_PASSWORD_LENGTH', schemas.NewPassword.minLength],
   ['MAX_PASSWORD_LENGTH', schemas.NewPassword.maxLength],
   ['MAX_GROUP_NAME_LENGTH', schemas.GroupInput.properties.name.maxLength],
+  ['MAX_GROUP_ADMIN_COUNT', schemas.GroupInput.properties.adminIds.maxItems],
   ['MAX_REFERENCE_NUMBER_LENGTH', schemas.ReferenceNumber.maxLength],
   ['MAX_SEARCH_LENGTH', parameters.search.schema.maxLength],
   ['MAX_PLACE_LENGTH', schemas.ItineraryInput.properties.place.maxLength],

@@ -138,6 +138,21 @@ test('a group is added, renamed and deleted', async ({ server, openApp }) => {
   await expect(getRow(page, 'Catering')).toBeHidden();
 });
 
+test('a group with 100 administrators offers to add no more', async ({ server, openApp }) => {
+  const admins = Array.from({ length: 100 }, (_, index) => [
+    `admin${index}`,
+    { role: 'groupAdmin', administers: ['a'] },
+  ]);
+  const { people } = await createSchool(server, { people: Object.fromEntries(admins) });
+  const page = await openApp(people.chief);
+  await openPeopleTab(page);
+  await page.getByRole('radio', { name: /^Groups/ }).click();
+
+  await getRow(page, 'Class 7B').click();
+
+  await expect(getRow(page, /Add administrator.*up to 100/)).toBeDisabled();
+});
+
 test('inviting offline needs a connection and keeps the input', async ({ server, openApp }) => {
   const { people } = await createSchool(server);
   const email = createEmail('tom');

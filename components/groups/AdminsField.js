@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_GROUP_ADMIN_COUNT } from '../../data/limits';
 import { spacing } from '../../theme/tokens';
 import Avatar from '../common/Avatar';
 import BottomSheet from '../common/BottomSheet';
@@ -18,6 +19,7 @@ const AdminsField = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'admins' });
   const [isPicking, setIsPicking] = useState(false);
   const admins = field.value;
+  const isAtLimit = admins.length >= MAX_GROUP_ADMIN_COUNT;
 
   const handleSelect = ({ id, name }) => {
     field.onChange([...admins, { id, name }]);
@@ -43,7 +45,15 @@ const AdminsField = ({ control }) => {
             }
           />
         ))}
-        <IconRow icon="add" title="Add administrator" onPress={() => setIsPicking(true)} />
+        <IconRow
+          icon="add"
+          title="Add administrator"
+          subtitle={
+            isAtLimit ? `A group can have up to ${MAX_GROUP_ADMIN_COUNT} administrators` : undefined
+          }
+          isDisabled={isAtLimit}
+          onPress={() => setIsPicking(true)}
+        />
       </RowGroup>
       <FieldMessage
         error={fieldState.error?.message}
