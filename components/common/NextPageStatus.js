@@ -10,7 +10,13 @@ const NextPageStatus = ({ query }) => {
 
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        role="progressbar"
+        aria-label="Loading more"
+        color={colors.primary}
+        style={styles.spinner}
+      />
     );
   }
   if (!query.isFetchNextPageError) return null;
