@@ -150,7 +150,8 @@ test('a group with 100 administrators offers to add no more', async ({ server, o
 
   await getRow(page, 'Class 7B').click();
 
-  await expect(getRow(page, /Add administrator.*up to 100/)).toBeDisabled();
+  await expect(getRow(page, 'Add administrator')).toBeDisabled();
+  await expect(page.getByText('A group can have up to 100 administrators.')).toBeVisible();
 });
 
 test('inviting offline needs a connection and keeps the input', async ({ server, openApp }) => {

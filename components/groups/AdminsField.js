@@ -14,6 +14,9 @@ import SectionLabel from '../common/SectionLabel';
 import FieldMessage from '../form/FieldMessage';
 import AdminCandidateList from './AdminCandidateList';
 
+const HINT = 'They see this group’s readings. A member you add becomes a group administrator.';
+const LIMIT_HINT = `A group can have up to ${MAX_GROUP_ADMIN_COUNT} administrators.`;
+
 /** The `admins` field of the group form: an array of `{ id, name }`. */
 const AdminsField = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'admins' });
@@ -48,17 +51,11 @@ const AdminsField = ({ control }) => {
         <IconRow
           icon="add"
           title="Add administrator"
-          subtitle={
-            isAtLimit ? `A group can have up to ${MAX_GROUP_ADMIN_COUNT} administrators` : undefined
-          }
           isDisabled={isAtLimit}
           onPress={() => setIsPicking(true)}
         />
       </RowGroup>
-      <FieldMessage
-        error={fieldState.error?.message}
-        hint="They see this group’s readings. A member you add becomes a group administrator."
-      />
+      <FieldMessage error={fieldState.error?.message} hint={isAtLimit ? LIMIT_HINT : HINT} />
       <BottomSheet
         isVisible={isPicking}
         title="Add administrator"
