@@ -19,7 +19,10 @@ function serializeError(error) {
   };
 }
 
-/** Creates a JSON logger. Log an error under the key `error`, so that it is redacted. */
-export function createLogger(level, destination) {
+/**
+ * Creates a JSON logger. Log an error under the key `error`, so that it is redacted. The default
+ * destination writes to standard output without blocking requests, and is flushed on exit.
+ */
+export function createLogger(level, destination = pino.destination({ sync: false })) {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

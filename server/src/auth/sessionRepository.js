@@ -9,7 +9,7 @@ const REFRESH_TOKEN_COLUMNS = aliasColumns('refresh_tokens', [
 
 // Runs on every request, so it is not assembled by the query builder. One row per administered group.
 const CALLER_QUERY = `
-  SELECT p.id, p.org_id, p.name, p.role, p.group_id, p.reference_number, g.name AS group_name,
+  SELECT s.id AS session_id, p.id, p.org_id, p.name, p.role, p.group_id, p.reference_number, g.name AS group_name,
     o.name AS org_name, o.type, o.timezone, o.fever_threshold_c, o.is_personal,
     ga.group_id AS administered_group_id
   FROM sessions s
@@ -18,7 +18,7 @@ const CALLER_QUERY = `
   JOIN organisations o ON o.id = p.org_id
   LEFT JOIN person_groups g ON g.id = p.group_id
   LEFT JOIN group_admins ga ON ga.person_id = p.id
-  WHERE s.id = ? AND p.status = 'active'`;
+  WHERE s.id IN (?) AND p.status = 'active'`;
 
 function toCaller(sessionId, rows) {
   const [row] = rows;
@@ -45,9 +45,13 @@ function toCaller(sessionId, rows) {
 
 export function createSessionRepository(database) {
   return {
-    async findCaller(sessionId) {
-      const [rows] = await database.raw(CALLER_QUERY, [sessionId]);
-      return rows.length > 0 ? toCaller(sessionId, rows) : undefined;
+    /** Returns the caller of each session, or undefined where it is closed or deactivated. */
+    async findCallers(sessionIds) {
+      const [rows] = await database.raw(CALLER_QUERY, [sessionIds]);
+      return sessionIds.map((sessionId) => {
+        const sessionRows = rows.filter((row) => row.session_id === sessionId);
+        return sessionRows.length > 0 ? toCaller(sessionId, sessionRows) : undefined;
+      });
     },
 
     insert: (session) => database('sessions').insert(toRow(session)),

@@ -25,7 +25,7 @@ export function createSessionService(dependencies) {
     // The update also locks the session, so that its tokens are exchanged one at a time.
     const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
     await transaction.sessions.update(sessionId, { expiresAt });
-    const caller = await transaction.sessions.findCaller(sessionId);
+    const [caller] = await transaction.sessions.findCallers([sessionId]);
     if (!caller || (await isSuperseded(transaction, refreshToken))) {
       await transaction.sessions.deleteById(sessionId);
       return undefined;

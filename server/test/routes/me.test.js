@@ -17,6 +17,23 @@ beforeEach(async () => {
 });
 
 describe('GET /me', () => {
+  it('answers concurrent requests each for its own caller', async () => {
+    const { people } = await server.createOrganisation({
+      people: { mei: {}, former: { status: 'deactivated' } },
+    });
+    const callers = [people.mei, people.former, admin, people.chief, people.mei];
+
+    const responses = await Promise.all(callers.map((person) => server.as(person).get('/me')));
+
+    expect(responses.map(({ body }) => body.person?.id ?? body.code)).toEqual([
+      people.mei.id,
+      'invalid_token',
+      admin.id,
+      people.chief.id,
+      people.mei.id,
+    ]);
+  });
+
   it('returns the person, organisation, own group and administered groups', async () => {
     const response = await asAdmin.get('/me').expect(200);
     expect(response.body).toMatchObject({
