@@ -14,10 +14,7 @@ const writeAnnouncement = async (page, title) => {
 const listAnnouncements = async (server, person, status) =>
   (await server.as(person).get('/announcements', { status })).items;
 
-test('acceptance 10: a pinned announcement is first and unread, then read', async ({
-  server,
-  openApp,
-}) => {
+test('a pinned announcement is first and unread, then read', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation({ people: { mei: {} } });
   const chiefPage = await openApp(people.chief);
   await writeAnnouncement(chiefPage, 'Flu vaccinations');

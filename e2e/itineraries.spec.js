@@ -22,7 +22,7 @@ const clickSave = (page) => getButton(page, 'Save').click();
 const listItineraries = async (server, person) =>
   (await server.as(person).get('/itineraries')).items;
 
-test('acceptance 11: an end date before the start date is refused', async ({ server, openApp }) => {
+test('an end date before the start date is refused', async ({ server, openApp }) => {
   const { people } = await server.createOrganisation({ people: { mei: {} } });
   const page = await openApp(people.mei);
   await fillItinerary(page, { startDate: '2026-03-14', endDate: '2026-03-12' });

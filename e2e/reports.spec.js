@@ -16,10 +16,7 @@ const chooseStartDate = async (page, date) => {
   await pickDateTime(page, date);
 };
 
-test('acceptance 9: the emailed CSV has one row for each reading of 10 days', async ({
-  server,
-  openApp,
-}) => {
+test('the emailed CSV has one row for each reading of 10 days', async ({ server, openApp }) => {
   const dates = Array.from(
     { length: 10 },
     (_, index) => `2026-03-${String(index + 1).padStart(2, '0')}`,

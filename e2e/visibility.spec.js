@@ -21,10 +21,7 @@ const createTwoGroups = (server) =>
     ],
   });
 
-test('acceptance 7: a member’s screens show only their own records', async ({
-  server,
-  openApp,
-}) => {
+test('a member’s screens show only their own records', async ({ server, openApp }) => {
   const { people } = await createTwoGroups(server);
   const page = await openApp(people.mei);
 
@@ -47,9 +44,7 @@ test('acceptance 7: a member’s screens show only their own records', async ({
   await expect(page.locator('body')).not.toContainText(/Ben Carter|Sofia Rossi|38\.7|39\.2|Lisbon/);
 });
 
-test('acceptance 7: a member’s lists and searches return only their own readings', async ({
-  server,
-}) => {
+test('a member’s lists and searches return only their own readings', async ({ server }) => {
   const { people } = await createTwoGroups(server);
   const listValues = async (query) =>
     (await server.as(people.mei).get('/readings', query)).items.map(({ valueC }) => valueC);
@@ -61,7 +56,7 @@ test('acceptance 7: a member’s lists and searches return only their own readin
   expect(await listValues({ search: 'Sofia' })).toEqual([]);
 });
 
-test('acceptance 7: the API refuses a member the records of either group', async ({ server }) => {
+test('the API refuses a member the records of either group', async ({ server }) => {
   const { people, readings } = await createTwoGroups(server);
   const requests = [
     ...readings
