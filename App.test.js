@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, setUpTestServer } from './test/renderApp';
 
@@ -20,4 +20,34 @@ it('restores the signed-in person after a restart without a connection', async (
   restartApp();
 
   expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
+});
+
+describe('when a component throws on mount', () => {
+  const mountError = new Error('Mount failed');
+  let services;
+
+  beforeEach(async () => {
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    ({ services } = await renderApp(server, {
+      configureServices: (testServices) => {
+        testServices.links.subscribe = () => {
+          throw mountError;
+        };
+      },
+    }));
+    await screen.findByText('Something went wrong');
+  });
+
+  afterEach(() => jest.mocked(console).error.mockRestore());
+
+  it('reports the error', () => {
+    expect(services.crashReporter.captureError).toHaveBeenCalledWith(mountError);
+  });
+
+  it('restarts the app from the Restart button', () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Restart' }));
+
+    expect(services.restartApp).toHaveBeenCalledTimes(1);
+  });
 });
